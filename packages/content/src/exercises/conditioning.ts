@@ -1,0 +1,168 @@
+import { defineExercises } from './define'
+
+export const CONDITIONING = defineExercises({ intervalSafe: true }, {
+  'burpee': {
+    name: 'Burpee',
+    aliases: ['Squat thrust and jump'],
+    pattern: 'jump',
+    muscles: ['full_body', 'quads', 'chest', 'core'],
+    minLevel: 'intermediate',
+    cues: [
+      'Squat and put your hands on the floor.',
+      'Jump your feet back to a firm plank, then in again.',
+      'Leap up and land softly.',
+    ],
+  },
+  'step-back-burpee': {
+    name: 'Step-back burpee',
+    aliases: ['Low-impact burpee', 'Walk-out burpee'],
+    pattern: 'cardio',
+    muscles: ['full_body', 'quads', 'core'],
+    cues: [
+      'Crouch and plant your hands.',
+      'Step back to a plank one foot at a time.',
+      'Step in, stand and reach up.',
+    ],
+  },
+  'jumping-jack': {
+    name: 'Jumping jack',
+    aliases: ['Star jump'],
+    pattern: 'cardio',
+    muscles: ['full_body', 'calves', 'shoulders'],
+    highImpact: true,
+    cues: [
+      'Jump your feet apart as your arms swing overhead.',
+      'Jump back in as they come down.',
+      'Stay light on the balls of your feet.',
+    ],
+  },
+  'step-jack': {
+    name: 'Step jack',
+    aliases: ['Low-impact jumping jack'],
+    pattern: 'cardio',
+    muscles: ['full_body', 'shoulders'],
+    cues: [
+      'Tap one foot out as both arms sweep overhead.',
+      'Step in and change sides.',
+      'Keep one foot on the floor at all times.',
+    ],
+  },
+  'plank-jack': {
+    name: 'Plank jack',
+    aliases: ['Plank jumping jack'],
+    pattern: 'cardio',
+    muscles: ['core', 'shoulders'],
+    minLevel: 'intermediate',
+    highImpact: true,
+    cues: [
+      'Start in a high plank with your feet together.',
+      'Hop your feet wide and back in.',
+      'Hold your hips at shoulder height.',
+    ],
+  },
+  'high-knees': {
+    name: 'High knees',
+    aliases: ['Running on the spot'],
+    pattern: 'cardio',
+    muscles: ['full_body', 'quads', 'calves', 'core'],
+    minLevel: 'intermediate',
+    highImpact: true,
+    cues: [
+      'Run on the spot, knees up to hip height.',
+      'Pump your arms in time.',
+      'Stay tall instead of leaning back.',
+    ],
+  },
+  'butt-kicks': {
+    name: 'Butt kicks',
+    aliases: ['Heel flicks', 'Bum kicks'],
+    pattern: 'cardio',
+    muscles: ['full_body', 'hamstrings', 'calves'],
+    highImpact: true,
+    cues: [
+      'Jog on the spot with your knees pointing down.',
+      'Flick each heel towards your glutes.',
+      'Keep your steps quick and quiet.',
+    ],
+  },
+  'mountain-climber': {
+    name: 'Mountain climber',
+    aliases: ['Running plank'],
+    pattern: 'cardio',
+    muscles: ['core', 'shoulders', 'quads'],
+    cues: [
+      'Hold a high plank, shoulders over your wrists.',
+      'Drive your knees towards your chest in turn.',
+      'Keep your hips low as you speed up.',
+    ],
+  },
+  'jump-squat': {
+    name: 'Jump squat',
+    aliases: ['Squat jump'],
+    pattern: 'jump',
+    muscles: ['quads', 'glutes', 'calves'],
+    minLevel: 'intermediate',
+    cues: [
+      'Squat with your arms swung back.',
+      'Jump as high as you can.',
+      'Land softly into the next squat, knees over toes.',
+    ],
+  },
+  'jump-lunge': {
+    name: 'Jump lunge',
+    aliases: ['Split jump', 'Jumping lunge'],
+    pattern: 'jump',
+    muscles: ['quads', 'glutes', 'calves'],
+    minLevel: 'advanced',
+    cues: [
+      'Start in a lunge with your chest up.',
+      'Jump and swap legs in the air.',
+      'Land quietly with both knees bending.',
+    ],
+  },
+  'skater-hop': {
+    name: 'Skater hop',
+    aliases: ['Speed skaters', 'Lateral bound'],
+    pattern: 'jump',
+    muscles: ['glutes', 'quads', 'calves'],
+    minLevel: 'intermediate',
+    cues: [
+      'Leap sideways from one foot to the other.',
+      'Let the free leg sweep behind you.',
+      'Land on a bent knee and steady yourself.',
+    ],
+  },
+  'shadow-boxing': {
+    name: 'Shadow boxing',
+    aliases: ['Punches', 'Jab cross'],
+    pattern: 'cardio',
+    muscles: ['full_body', 'shoulders', 'core'],
+    cues: [
+      'Stand with one foot ahead and your fists by your chin.',
+      'Punch with each hand in turn, turning your shoulders.',
+      'Pull back fast and never snap your elbow straight.',
+    ],
+  },
+  'standing-knee-to-elbow': {
+    name: 'Standing knee to elbow',
+    aliases: ['Standing cross crunch'],
+    pattern: 'cardio',
+    muscles: ['core', 'quads'],
+    cues: [
+      'Stand with your fingertips behind your head.',
+      'Lift one knee and turn the opposite elbow towards it.',
+      'Stand tall between sides.',
+    ],
+  },
+  'squat-to-reach': {
+    name: 'Squat to reach',
+    aliases: ['Low-impact jump squat'],
+    pattern: 'squat',
+    muscles: ['quads', 'glutes', 'calves'],
+    cues: [
+      'Squat and reach towards the floor.',
+      'Stand fast and rise onto your toes, arms overhead.',
+      'Keep your feet in touch with the floor.',
+    ],
+  },
+})
