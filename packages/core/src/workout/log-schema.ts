@@ -32,6 +32,8 @@ export const workoutLogSchema = z.object({
   /** The calendar date where the workout started; it decides the week. */
   localDate: calendarDateField,
   status: z.enum(['completed', 'partial']),
+  /** The change of load that the plan's phase asked for, so that advice after a deload starts from full weight. */
+  loadPct: z.int().min(-50).max(50).optional(),
   sets: z.array(setLogSchema).min(1),
   ...changeFields,
 })
