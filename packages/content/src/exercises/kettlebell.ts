@@ -50,4 +50,28 @@ export const KETTLEBELL = defineExercises({ equipment: 'kettlebell' }, {
       'Keep your wrist straight and do not lean away.',
     ],
   },
+  'kettlebell-row': {
+    name: 'Kettlebell row',
+    aliases: ['KB row'],
+    pattern: 'horizontal_pull',
+    muscles: ['back', 'biceps'],
+    perSide: true,
+    cues: [
+      'Take a long stance with the bell hanging inside your front foot.',
+      'Row it to your lower ribs.',
+      'Keep your back flat and your hips still.',
+    ],
+  },
+  'kettlebell-floor-press': {
+    name: 'Kettlebell floor press',
+    aliases: ['KB floor press'],
+    pattern: 'horizontal_push',
+    muscles: ['chest', 'triceps', 'shoulders'],
+    perSide: true,
+    cues: [
+      'Lie down with the bell resting on the back of your forearm.',
+      'Press it straight above your shoulder.',
+      'Lower until your upper arm meets the floor.',
+    ],
+  },
 })
