@@ -1,5 +1,7 @@
 import type { Effort, Level, Method } from '../model/vocabulary'
 
+export type IntervalMethod = Extract<Method, 'tabata' | 'hiit'>
+
 export interface Interval {
   workSec: number
   restSec: number
@@ -49,7 +51,7 @@ export const EFFORT_WORDS: Record<Effort, string> = {
   hard: 'You can speak only a few words',
 }
 
-export function isIntervalMethod(method: Method): method is 'tabata' | 'hiit' {
+export function isIntervalMethod(method: Method): method is IntervalMethod {
   return method === 'tabata' || method === 'hiit'
 }
 
