@@ -52,10 +52,22 @@ const sessionsField = z.array(planSessionSchema)
 export const phaseSchema = z.object({
   fromWeek: weekField,
   label: nameField,
+  /** What changes in this phase, in a sentence or two. */
+  note: noteField.optional(),
+  /** Halves the sets and rounds, rounding up, in place of every change below but the load. */
   deload: z.boolean().optional(),
+  /** Sets of every lift, and laps of a circuit. */
   sets: z.int().optional(),
+  /** Sets of a session's first two lifts, or of its heavy Hatfield lifts. */
+  leadSets: z.int().optional(),
+  /** Rounds of each HIIT block, shared among its exercises. */
   rounds: z.int().optional(),
+  /** Repeats of a session's first Tabata block. */
+  blocks: z.int().optional(),
   reps: z.int().optional(),
+  /** Seconds of a hold or a circuit station. */
+  workSec: z.int().optional(),
+  /** The break after a set, a pair, a lap or a Tabata block. */
   restSec: z.int().optional(),
   loadPct: z.int().min(-50).max(50).optional(),
 })

@@ -1,0 +1,48 @@
+import { METHODS } from '../model/vocabulary'
+import { reviewLevel, reviewPrescription } from './exercise-rules'
+import { reviewMethods } from './method-rules'
+import { reviewSession } from './session-rules'
+import { readDay } from './training-day'
+import { reviewWeek } from './week-rules'
+
+import type { ExerciseLibrary } from '../exercise/library'
+import type { Method } from '../model/vocabulary'
+import type { PlanSession } from '../plan/schema'
+import type { Finding } from './finding'
+import type { Trainee, TrainingDay } from './training-day'
+import type { Week } from './week-rules'
+
+export function reviewEachDay(days: readonly TrainingDay[], review: (day: TrainingDay) => Finding[]): Finding[] {
+  return days.flatMap(day => review(day).map(finding => ({ ...finding, sessionId: day.session.id })))
+}
+
+/** The rules that hold for any week of training, in any phase but a deload. */
+export function reviewTraining(week: Week, library: ExerciseLibrary): Finding[] {
+  return [
+    ...reviewWeek(week, library),
+    ...reviewEachDay(week.days, day => [
+      ...reviewSession(day, week.level),
+      ...day.moves.flatMap(move => [...reviewLevel(move, week.level), ...reviewPrescription(move, week)]),
+    ]),
+  ]
+}
+
+/** An own plan's method is only a default, so it is judged by what its sessions hold. */
+function commonestMethod(days: readonly TrainingDay[]): Method {
+  const daysOf = (method: Method): number => days.filter(day => day.method === method).length
+  return METHODS.reduce((best, method) => daysOf(method) > daysOf(best) ? method : best)
+}
+
+/**
+ * Advice on an own plan or a draft of one, for the goal and level in the profile. The sessions count as one week.
+ * A session without main work is passed over, and so are the suggested days that a copy inherits.
+ */
+export function adviseOnPlan(sessions: readonly PlanSession[], trainee: Trainee, library: ExerciseLibrary): Finding[] {
+  const days = sessions
+    .map(session => readDay({ ...session, day: undefined }, library))
+    .filter(day => day.moves.length > 0)
+  if (days.length === 0)
+    return []
+  const week = { goal: trainee.goal, level: trainee.level, days, method: commonestMethod(days) }
+  return [...reviewTraining(week, library), ...reviewEachDay(days, reviewMethods)]
+}
