@@ -1,0 +1,93 @@
+import { countOf, EQUIPMENT_LABELS, GOAL_LABELS, LEVEL_LABELS, METHOD_LABELS } from '../model/labels'
+
+import type { Gear, Goal, Level } from '../model/vocabulary'
+import type { FilterKey, FilterValues, Kit } from './filters'
+import type { Focus } from './focus'
+
+export const GOAL_GUIDES: Record<Goal, { training: string, expect: string }> = {
+  lose_weight: {
+    training: 'Intervals and circuits, with lifting to keep your muscle.',
+    expect: 'Stamina improves within weeks. The scales also depend on what you eat.',
+  },
+  build_muscle: {
+    training: 'Heavier sets of 6–12 reps, with full rests.',
+    expect: 'Strength rises first. Visible size takes two to three months.',
+  },
+  tone: {
+    training: 'Whole-body sets of 10–15 reps, with extra glutes and core.',
+    expect: 'Firmer muscles in about two months. How much shows depends on body fat.',
+  },
+  fitness: {
+    training: 'Strength and cardio together, in a week you can keep up.',
+    expect: 'Stairs, sport and carrying feel easier in about a month.',
+  },
+}
+
+export const LEVEL_GUIDES: Record<Level, string> = {
+  beginner: 'New to training, or back after a long break.',
+  intermediate: 'Training regularly for six months or more, and at ease with the main lifts.',
+  advanced: 'Training hard for two years or more, and used to heavy weights.',
+}
+
+export const FOCUS_LABELS: Record<Focus, string> = {
+  balanced: 'Whole body',
+  upper: 'Upper body',
+  arms: 'Arms',
+  legs: 'Legs',
+  glutes: 'Glutes',
+  core: 'Core',
+}
+
+const KIT_LABELS: Record<Kit, string> = { mine: 'My equipment', dumbbells: 'Dumbbells only', none: 'No equipment' }
+
+export const FILTER_LABELS: Record<FilterKey, string> = {
+  goal: 'Goal',
+  level: 'Level',
+  days: 'Days',
+  method: 'Method',
+  maxMinutes: 'Minutes',
+  kit: 'Equipment',
+  focus: 'Focus',
+  lowImpact: 'Low impact',
+  freeOnly: 'Free only',
+}
+
+const OPTION_LABELS: { [K in FilterKey]: (value: FilterValues[K]) => string } = {
+  goal: goal => GOAL_LABELS[goal],
+  level: level => LEVEL_LABELS[level],
+  days: days => countOf(days, 'day'),
+  method: method => METHOD_LABELS[method],
+  maxMinutes: minutes => `Up to ${minutes} min`,
+  kit: kit => KIT_LABELS[kit],
+  focus: focus => FOCUS_LABELS[focus],
+  lowImpact: () => FILTER_LABELS.lowImpact,
+  freeOnly: () => FILTER_LABELS.freeOnly,
+}
+
+export function optionLabel<K extends FilterKey>(key: K, value: FilterValues[K]): string {
+  return OPTION_LABELS[key](value)
+}
+
+/** "a", "a and b", "a, b and c". */
+export function listOf(parts: readonly string[]): string {
+  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('')
+}
+
+export function gearInWords(gear: readonly Gear[]): string {
+  return listOf(gear.map(piece => EQUIPMENT_LABELS[piece].toLowerCase()))
+}
+
+const GYM_ONLY: readonly Gear[] = ['machine', 'cable', 'rack', 'barbell', 'cardio_machine']
+
+export function needsGym(gear: readonly Gear[]): boolean {
+  return gear.some(piece => GYM_ONLY.includes(piece))
+}
+
+/** Short enough for a card. */
+export function gearInBrief(gear: readonly Gear[]): string {
+  if (gear.length === 0)
+    return KIT_LABELS.none
+  if (gear.length <= 2)
+    return gear.map(piece => EQUIPMENT_LABELS[piece]).join(' + ')
+  return needsGym(gear) ? 'Gym' : 'Home gym'
+}
