@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs'
+import { basename, join } from 'node:path'
+
+import fastifyStatic from '@fastify/static'
+
+import { Refusal } from '../../refusal'
+
+import type { FastifyReply } from 'fastify'
+import type { Routes } from '../../context'
+
+export const CACHE_FOREVER = 'public, max-age=31536000, immutable'
+
+/** A file with a hash in its name never changes; any other is checked on each use. */
+export function setCaching(reply: FastifyReply, path: string): void {
+  reply.header('cache-control', /[.-][\da-f]{8,}[.@]/.test(basename(path)) ? CACHE_FOREVER : 'no-cache')
+}
+
+/** Serves the app's browser build, whose own router takes any address that is neither a file nor a call. */
+export const webRoutes: Routes = async (app, { settings: { webDir } }) => {
+  await app.register(fastifyStatic, {
+    root: webDir,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: setCaching,
+    suppressWarning: true,
+  })
+
+  app.setNotFoundHandler(async (request, reply) => {
+    const isNavigation = request.method === 'GET' && request.headers.accept?.includes('text/html')
+    if (isNavigation && existsSync(join(webDir, 'index.html')))
+      return reply.code(200).sendFile('index.html')
+    throw new Refusal(404, 'not_found', `There is no ${request.method} ${request.url.split('?')[0]}.`)
+  })
+}
