@@ -1,3 +1,5 @@
+import { EXERCISES } from '@workout-plan/content/exercises/library'
+
 import { changeContent } from './entries'
 
 import type { Context } from '../../context'
@@ -7,7 +9,7 @@ import type { ContentKind, Fields } from '../../db/schema'
 export type Bundle = Record<ContentKind, readonly { id: string }[]>
 
 export async function loadBundle(): Promise<Bundle> {
-  return { exercise: [], plan: [], article: [] }
+  return { exercise: EXERCISES, plan: [], article: [] }
 }
 
 /** Runs at every start. It writes only the release's side of each entry, never an editor's. */
