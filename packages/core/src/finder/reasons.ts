@@ -1,8 +1,9 @@
+import { listOf } from '../coaching/wording'
 import { hasGearFor } from '../exercise/library'
 import { countOf } from '../model/labels'
 import { differences } from './differences'
 import { wishesOf } from './ranking'
-import { FOCUS_LABELS, listOf } from './wording'
+import { FOCUS_LABELS } from './wording'
 
 import type { PlanFilters, Seeker } from './filters'
 import type { PlanSummary } from './summary'

@@ -1,3 +1,4 @@
+import { listOf } from '../coaching/wording'
 import { countOf, EQUIPMENT_LABELS, GOAL_LABELS, LEVEL_LABELS, METHOD_LABELS } from '../model/labels'
 
 import type { Gear, Goal, Level } from '../model/vocabulary'
@@ -66,11 +67,6 @@ const OPTION_LABELS: { [K in FilterKey]: (value: FilterValues[K]) => string } = 
 
 export function optionLabel<K extends FilterKey>(key: K, value: FilterValues[K]): string {
   return OPTION_LABELS[key](value)
-}
-
-/** "a", "a and b", "a, b and c". */
-export function listOf(parts: readonly string[]): string {
-  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('')
 }
 
 export function gearInWords(gear: readonly Gear[]): string {

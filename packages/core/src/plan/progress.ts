@@ -1,4 +1,3 @@
-import { countOf } from '../model/labels'
 import { isFinished } from './active-plan'
 
 import type { ActivePlan, ExpertPlan, Phase } from './schema'
@@ -39,19 +38,4 @@ export function phaseSpans({ phases, weeks }: Pick<ExpertPlan, 'phases' | 'weeks
       const toWeek = (ordered[index + 1]?.fromWeek ?? weeks + 1) - 1
       return { phase, toWeek, weeks: toWeek > phase.fromWeek ? `Weeks ${phase.fromWeek}–${toWeek}` : `Week ${toWeek}` }
     })
-}
-
-function change(by: number | undefined, words: (size: number) => string): string[] {
-  return by ? [`${by > 0 ? '+' : '−'}${words(Math.abs(by))}`] : []
-}
-
-/** What a phase does to the main exercises as written: "+1 set", "−15 s rest". */
-export function phaseChanges(phase: Phase): string[] {
-  return [
-    ...change(phase.sets, size => countOf(size, 'set')),
-    ...change(phase.rounds, size => countOf(size, 'round')),
-    ...change(phase.reps, size => countOf(size, 'rep')),
-    ...change(phase.restSec, size => `${size} s rest`),
-    ...change(phase.loadPct, size => `${size} % weight`),
-  ]
 }

@@ -53,7 +53,7 @@ export function samplePlan(): ExpertPlan {
     phases: [
       { fromWeek: 1, label: 'Base' },
       { fromWeek: 3, label: 'Build', sets: 1 },
-      { fromWeek: 4, label: 'Deload', sets: -1, loadPct: -10, deload: true },
+      { fromWeek: 4, label: 'Deload', loadPct: -10, deload: true },
     ],
   }
 }
