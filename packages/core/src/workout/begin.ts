@@ -1,0 +1,62 @@
+import { buildLibrary, exerciseName } from '../exercise/library'
+import { adviseLoad } from '../load/advice'
+import { NO_HISTORY } from '../load/history'
+import { NO_PLAN_ID } from '../model/vocabulary'
+import { effortKey } from '../timeline/steps'
+import { exerciseOf, historyOf } from './workout'
+
+import type { ExerciseLibrary } from '../exercise/library'
+import type { Advice } from '../load/advice'
+import type { ExerciseHistory } from '../load/history'
+import type { Gym } from '../load/weight-steps'
+import type { PlanItem, PlanSession } from '../plan/schema'
+import type { Briefing, Workout } from './workout'
+
+export interface Beginning extends Pick<Workout, 'id' | 'week' | 'loadPct' | 'startedAtMs' | 'localDate'> {
+  plan?: { id: string, name: string }
+  session: Pick<PlanSession, 'id' | 'name' | 'items'>
+  briefings: Briefing[]
+  gym: Gym
+}
+
+/** An exercise that the library has lost still plays, as a plain weighted one. */
+export function briefingOf(id: string, library: ExerciseLibrary, history: ExerciseHistory = NO_HISTORY): Briefing {
+  const standIn = { id, name: exerciseName(library, id), muscleGroup: 'full_body', equipment: 'bodyweight' } as const
+  const source = library.has(id) ? library : buildLibrary([], [{ ...standIn, loadKind: 'external', updatedAt: '' }])
+  return { exercise: source.get(id)!, history }
+}
+
+export function indexBriefings(briefings: readonly Briefing[]): Record<string, Briefing> {
+  return Object.fromEntries(briefings.map(briefing => [briefing.exercise.id, briefing]))
+}
+
+export function adviceFor(workout: Workout, item: PlanItem, gym: Gym): Advice | undefined {
+  const { localDate, loadPct } = workout
+  const exercise = exerciseOf(workout, item)
+  return adviseLoad({ item, exercise, history: historyOf(workout, item), gym, localDate, loadPct })
+}
+
+/** A Hatfield tier never borrows another tier's weight, so its first time is filled in from the estimate. */
+function withTierEstimates(workout: Workout, gym: Gym): Workout {
+  const typed = workout.items.filter(item => item.tier).flatMap((item) => {
+    const advice = adviceFor(workout, item, gym)
+    const key = effortKey({ itemId: item.id, setIndex: 0, round: 0 })
+    return advice?.reason === 'estimate' ? [[key, { loadKg: advice.loadKg }] as const] : []
+  })
+  return { ...workout, typed: Object.fromEntries(typed) }
+}
+
+export function beginWorkout({ plan, session, briefings, gym, ...facts }: Beginning): Workout {
+  return withTierEstimates({
+    ...facts,
+    planId: plan?.id ?? NO_PLAN_ID,
+    planName: plan?.name ?? 'No plan',
+    sessionId: plan ? session.id : NO_PLAN_ID,
+    sessionName: session.name,
+    basis: { planned: session.items, briefings: indexBriefings(briefings) },
+    items: session.items,
+    typed: {},
+    done: {},
+    unconfirmed: [],
+  }, gym)
+}
