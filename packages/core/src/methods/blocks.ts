@@ -32,8 +32,12 @@ function intervalPrescription({ workSec, restSec, rounds }: Interval, { index, c
   return { sets: 1, workSec, restSec, rounds: Math.max(1, Math.ceil((rounds - index) / count)), effort: 'hard' }
 }
 
+function supersetPrescription({ index, count }: Seat): Prescription {
+  const { restAfterSec, restInsideSec, ...target } = SUPERSET
+  return { ...target, restSec: index === count - 1 ? restAfterSec : restInsideSec }
+}
+
 export function prescriptionFor(method: Method, seat: Seat, interval?: Interval): Prescription {
-  const isLast = seat.index === seat.count - 1
   switch (method) {
     case 'tabata':
       return { ...intervalPrescription(interval ?? TABATA, seat), setRestSec: TABATA_BLOCK_REST_SEC }
@@ -41,10 +45,8 @@ export function prescriptionFor(method: Method, seat: Seat, interval?: Interval)
       return intervalPrescription(interval ?? DEFAULT_HIIT, seat)
     case 'circuit':
       return { sets: CIRCUIT.laps, workSec: CIRCUIT.workSec, restSec: CIRCUIT.restSec, setRestSec: CIRCUIT.lapRestSec }
-    case 'supersets': {
-      const { restAfterSec, restInsideSec, ...target } = SUPERSET
-      return { ...target, restSec: isLast ? restAfterSec : restInsideSec }
-    }
+    case 'supersets':
+      return supersetPrescription(seat)
     case 'hatfield':
       return tierPrescription(HATFIELD_TIERS[seat.index] ?? 'slow')
     case 'classic':
