@@ -17,7 +17,7 @@ export interface BlockRecipe {
 }
 
 /** A member's place among the block's exercises. */
-interface Seat {
+export interface Seat {
   index: number
   count: number
 }
