@@ -5,7 +5,12 @@ import { GEAR, METHODS } from '../model/vocabulary'
 import { draftWith, editContext, EXERCISE_IDS, exercises, firstItems, library } from '../testing/editing'
 import { estimateMinutes } from '../timeline/estimate'
 import { blocksOf } from '../timeline/groups'
-import { effortKey, isEffort, roundsOf, stepsOf } from '../timeline/steps'
+import { roundsOf } from '../timeline/steps'
+import { beginWorkout, briefingOf } from '../workout/begin'
+import { logOf } from '../workout/finish'
+import { workoutLogSchema } from '../workout/log-schema'
+import { nextEffort } from '../workout/progress'
+import { reduceWorkout } from '../workout/reducer'
 import { addExercises, addItems, addToBlock, groupItems, ungroup } from './blocks'
 import { convertDraft } from './convert'
 import { newEasyItems, setMeasure } from './defaults'
@@ -18,6 +23,7 @@ import { addSession, duplicateSession, moveSession, moveToSession, removeSession
 import { shortenTo } from './shorten'
 import { checkDraft } from './validate'
 
+import type { PlanSession } from '../plan/schema'
 import type { Draft, DraftItem, EditContext } from './draft'
 
 const exerciseIds = fc.array(fc.constantFrom(...EXERCISE_IDS), { minLength: 1, maxLength: 5 })
@@ -38,6 +44,8 @@ const choice = fc.record({
 const choices = fc.array(choice, { maxLength: 30, size: 'max' })
 
 type Choice = typeof choice extends fc.Arbitrary<infer T> ? T : never
+
+const isMain = ({ role }: { role: string }) => role === 'main'
 
 function nth<T>(list: T[], index: number) {
   return list[index % list.length]
@@ -122,13 +130,30 @@ it('is refused only for an empty part or for what was typed', () => {
   }))
 })
 
-it('plays every set and round of every plan that saves', () => {
+/** Does what the player asks for next, and lets each timer run out, until it asks for nothing. */
+function play(session: PlanSession) {
+  let now = { timerMs: 0, wallMs: 0 }
+  const briefings = session.items.map(item => briefingOf(item.exerciseId, library))
+  const facts = { id: 'w', startedAtMs: 0, localDate: '1970-01-01' }
+  let workout = beginWorkout({ ...facts, session, briefings, gym: { unit: 'kg' } })
+  for (let next = nextEffort(workout); next; next = nextEffort(workout)) {
+    workout = next.kind === 'work'
+      ? reduceWorkout(workout, { type: 'startRun', ref: next }, now)
+      : reduceWorkout(workout, { type: 'tick', refs: [next] }, now)
+    now = { timerMs: now.timerMs + 1e8, wallMs: now.wallMs + 1e8 }
+    workout = reduceWorkout(workout, { type: 'settleRounds', done: true }, now)
+  }
+  return workoutLogSchema.parse(logOf(workout, now.wallMs))
+}
+
+it('plays every plan that saves to a completed log of all its main work', () => {
   let played = 0
   fc.assert(fc.property(editRuns, ({ history }) => {
     const checked = checkDraft({ ...history.present, sessions: history.present.sessions.filter(s => s.items.length) })
-    for (const { items } of checked.ok ? checked.plan.sessions : []) {
-      const efforts = new Set(stepsOf(items).filter(isEffort).map(effortKey))
-      expect(efforts.size).toBe(items.reduce((total, item) => total + item.sets * roundsOf(item), 0))
+    for (const session of checked.ok ? checked.plan.sessions : []) {
+      const { status, sets } = play(session)
+      const planned = session.items.filter(isMain).reduce((total, item) => total + item.sets * roundsOf(item), 0)
+      expect([status, sets.filter(isMain).length]).toEqual(['completed', planned])
       played++
     }
   }))
@@ -141,6 +166,6 @@ it('shortens to the time asked for or as far as it goes, and leaves warm-up and 
     const short = shortenTo(items, minutes, library)
     const floor = estimateMinutes(shortenTo(items, 0, library), library)
     expect(estimateMinutes(short, library)).toBeLessThanOrEqual(Math.max(minutes, floor))
-    expect(short.filter(item => item.role !== 'main')).toEqual(items.filter(item => item.role !== 'main'))
+    expect(short.filter(item => !isMain(item))).toEqual(items.filter(item => !isMain(item)))
   }))
 })

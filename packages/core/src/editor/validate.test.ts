@@ -53,10 +53,10 @@ describe('limits', () => {
   })
 
   it('refuses an edit past 28 sessions or 100 exercises', () => {
-    const session = (length: number) => ({ ...draft.sessions[0]!, items: Array.from({ length }).fill(lift) })
+    const session = (length: number) => ({ ...draft.sessions[0]!, items: Array.from({ length }, () => ({ ...lift })) })
     const sized = (sessions: number, items: number) => oversizeMessage({
       ...draft,
-      sessions: Array.from({ length: sessions }, () => ({ ...session!, items: Array.from({ length: items }).fill(lift) })),
+      sessions: Array.from({ length: sessions }, () => session(items)),
     })
     expect([sized(28, 100), sized(29, 0), sized(1, 101)])
       .toEqual([undefined, 'A plan takes at most 28 sessions', 'A session takes at most 100 exercises'])
