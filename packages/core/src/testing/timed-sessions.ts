@@ -3,10 +3,13 @@ import fc from 'fast-check'
 import { buildLibrary } from '../exercise/library'
 import { METHODS } from '../model/vocabulary'
 import { stepsOf } from '../timeline/steps'
+import { placesOf } from '../timer/places'
 import { startTimer, timedRunAt } from '../timer/timer'
 
 import type { Method } from '../model/vocabulary'
 import type { PlanItem } from '../plan/schema'
+import type { EffortRef } from '../timeline/steps'
+import type { Script } from '../timer/script'
 import type { Timer } from '../timer/timer'
 
 /** Its id doubles as its exercise's. */
@@ -37,6 +40,10 @@ export const NAMED_EXERCISES = new Map([...buildLibrary([], ['Squat', 'Burpee', 
   loadKind: 'bodyweight',
   updatedAt: '2027-01-01T00:00:00Z',
 })))].map(([id, exercise]) => [id, { ...exercise, perSide: id === 'Lunge' }]))
+
+export function scriptOf(items: PlanItem[], afterRun?: EffortRef): Script {
+  return { places: placesOf(items), library: NAMED_EXERCISES, afterRun }
+}
 
 const restArbitrary = fc.constantFrom(0, 1, 10, 45)
 const sharedFields = { sets: fc.integer({ min: 1, max: 3 }), restSec: restArbitrary, setRestSec: restArbitrary }

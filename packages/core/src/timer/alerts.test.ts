@@ -1,19 +1,18 @@
 import { describe, expect, it } from 'vitest'
 
-import { counted, DEFAULT_TABATA, inBlock, NAMED_EXERCISES, timed, timerOver } from '../testing/timed-sessions'
+import { counted, DEFAULT_TABATA, inBlock, scriptOf, timed, timerOver } from '../testing/timed-sessions'
 import { stepsOf } from '../timeline/steps'
 import { alertsAhead } from './alerts'
 import { controlTimer } from './controls'
-import { scriptOf } from './script'
 import { startTimer, timedRunAt } from './timer'
 
-const tabataScript = scriptOf(DEFAULT_TABATA, NAMED_EXERCISES)
+const tabataScript = scriptOf(DEFAULT_TABATA)
 
 describe('notifications', () => {
   it('announce the end of a rest with what is next', () => {
     const items = [counted('Squat', 2, 90)]
     const steps = stepsOf(items)
-    const script = scriptOf(items, NAMED_EXERCISES, steps[2])
+    const script = scriptOf(items, steps[2])
     expect(alertsAhead(startTimer(timedRunAt(steps, 1), 0), 30_000, script, 'milestones'))
       .toEqual([{ inMs: 60_000, title: 'Rest over', body: 'Next: Squat' }])
   })
@@ -29,13 +28,13 @@ describe('notifications', () => {
 
   it('can keep to blocks and long rests', () => {
     const items = inBlock('tabata', timed('Squat', [20, 10, 8], { sets: 2, setRestSec: 60 }))
-    expect(alertsAhead(timerOver(items), 0, scriptOf(items, NAMED_EXERCISES), 'milestones').map(alert => alert.title))
+    expect(alertsAhead(timerOver(items), 0, scriptOf(items), 'milestones').map(alert => alert.title))
       .toEqual(['Block 1 of 2 done', 'Go: Squat', 'Block 2 of 2 done', 'Workout complete'])
   })
 
   it('stay under the limit of iOS and keep the finish', () => {
     const items = inBlock('hiit', timed('Squat', [20, 10, 50]))
-    const alerts = alertsAhead(timerOver(items), 0, scriptOf(items, NAMED_EXERCISES), 'everyPhase')
+    const alerts = alertsAhead(timerOver(items), 0, scriptOf(items), 'everyPhase')
     expect(alerts).toHaveLength(60)
     expect(alerts.at(-1)).toMatchObject({ inMs: 1_500_000, title: 'Workout complete' })
   })

@@ -1,11 +1,10 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 
-import { anyTimedSession, counted, DEFAULT_TABATA, inBlock, NAMED_EXERCISES, timed, timerOver } from '../testing/timed-sessions'
+import { anyTimedSession, counted, DEFAULT_TABATA, inBlock, scriptOf, timed, timerOver } from '../testing/timed-sessions'
 import { stepsOf } from '../timeline/steps'
 import { controlTimer } from './controls'
 import { cueAt, nextWakeAt } from './cues'
-import { scriptOf } from './script'
 import { advanceTimer, startTimer, timedRunAt } from './timer'
 
 import type { PlanItem } from '../plan/schema'
@@ -13,7 +12,7 @@ import type { EffortRef } from '../timeline/steps'
 
 /** Everything that a user who never looks hears, as "second signal words". */
 function heard(items: PlanItem[], start = timerOver(items), afterRun?: EffortRef) {
-  const script = scriptOf(items, NAMED_EXERCISES, afterRun)
+  const script = scriptOf(items, afterRun)
   const lines = []
   let timer = start
   for (let now = 0; now < Infinity; now = nextWakeAt(timer, now, script)) {
@@ -81,11 +80,11 @@ describe('cues', () => {
   })
 
   it('are not made up for after a suspension', () => {
-    expect(cueAt(timerOver(DEFAULT_TABATA), 100_000, scriptOf(DEFAULT_TABATA, NAMED_EXERCISES))).toBeUndefined()
+    expect(cueAt(timerOver(DEFAULT_TABATA), 100_000, scriptOf(DEFAULT_TABATA))).toBeUndefined()
   })
 
   it('stop with a pause, are not repeated on resuming, and move with added time', () => {
-    const script = scriptOf(DEFAULT_TABATA, NAMED_EXERCISES)
+    const script = scriptOf(DEFAULT_TABATA)
     const paused = controlTimer(timerOver(DEFAULT_TABATA), 'pause', 17_200).timer
     expect([cueAt(paused, 17_300, script), nextWakeAt(paused, 17_300, script)]).toEqual([undefined, Infinity])
     const resumed = controlTimer(paused, 'resume', 50_000).timer

@@ -1,6 +1,6 @@
 import { formatCounter } from './places'
 import { isIntervalRun } from './reading'
-import { describeEffort, nextEffort } from './script'
+import { describeEffort, comingEffort } from './script'
 import { advanceTimer, isFinished, phaseEndsAt } from './timer'
 
 import type { NamedPlace, Script } from './script'
@@ -65,7 +65,7 @@ function closingCue(timer: Timer, next: NamedPlace | undefined): Cue {
 
 /** What marks the start of the current phase. A rest that doesn't end timed work starts in silence. */
 export function openingCue(timer: Timer, script: Script): Cue | undefined {
-  const next = describeEffort(script, nextEffort(timer, script))
+  const next = describeEffort(script, comingEffort(timer, script))
   const step = timer.steps[timer.index]
   if (!step)
     return closingCue(timer, next)
@@ -100,7 +100,7 @@ function cuesWithinRest(timer: Timer, script: Script): PhaseCue[] {
     return []
   if (timer.lengthMs < WARNING_FROM_MS || !isIntervalRun(timer))
     return countdown(timer)
-  const next = describeEffort(script, nextEffort(timer, script))
+  const next = describeEffort(script, comingEffort(timer, script))
   return [{ offsetMs: timer.lengthMs - WARNING_MS, words: sentences('Ten seconds', next?.name) }, ...countdown(timer)]
 }
 

@@ -3,7 +3,7 @@ import { effortKey, isEffort, stepsOf } from '../timeline/steps'
 
 import type { Method } from '../model/vocabulary'
 import type { PlanItem } from '../plan/schema'
-import type { EffortStep } from '../timeline/steps'
+import type { EffortStep, Step } from '../timeline/steps'
 
 export interface Counter {
   unit: 'Round' | 'Station' | 'Exercise' | 'Set' | 'Block' | 'Lap'
@@ -47,10 +47,10 @@ function continues(pass: Pass, step: EffortStep, item: PlanItem): boolean {
   return pass.groupIndex === step.groupIndex && pass.setIndex === step.setIndex
 }
 
-function passesOf(items: readonly PlanItem[]): Pass[] {
+function passesOf(items: readonly PlanItem[], steps: readonly Step[]): Pass[] {
   const itemsById = new Map(items.map(item => [item.id, item]))
   const passes: Pass[] = []
-  for (const step of stepsOf(items).filter(isEffort)) {
+  for (const step of steps.filter(isEffort)) {
     const item = itemsById.get(step.itemId)
     const open = passes.at(-1)
     if (item && open && continues(open, step, item))
@@ -75,8 +75,8 @@ function countersOf(pass: Pass, passes: readonly Pass[]): { unit: Counter['unit'
 }
 
 /** Keyed by `effortKey`. A rest has the place of the effort that it follows. */
-export function placesOf(items: readonly PlanItem[]): Places {
-  const passes = passesOf(items)
+export function placesOf(items: readonly PlanItem[], steps: readonly Step[] = stepsOf(items)): Places {
+  const passes = passesOf(items, steps)
   return new Map(passes.flatMap((pass) => {
     const { unit, outer } = countersOf(pass, passes)
     const of = pass.efforts.length

@@ -1,9 +1,7 @@
 import { exerciseName } from '../exercise/library'
 import { effortKey } from '../timeline/steps'
-import { placesOf } from './places'
 
 import type { ExerciseLibrary } from '../exercise/library'
-import type { PlanItem } from '../plan/schema'
 import type { EffortRef } from '../timeline/steps'
 import type { Place, Places } from './places'
 import type { Timer } from './timer'
@@ -21,10 +19,6 @@ export interface NamedPlace extends Place {
   perSide: boolean
 }
 
-export function scriptOf(items: readonly PlanItem[], library: ExerciseLibrary, afterRun?: EffortRef): Script {
-  return { places: placesOf(items), library, afterRun }
-}
-
 export function describeEffort({ places, library }: Script, effort: EffortRef | undefined): NamedPlace | undefined {
   const place = effort && places.get(effortKey(effort))
   if (!place)
@@ -34,7 +28,7 @@ export function describeEffort({ places, library }: Script, effort: EffortRef | 
 }
 
 /** The effort that follows the current phase, in this run or after it. */
-export function nextEffort({ steps, index, gettingReady }: Timer, script: Script): EffortRef | undefined {
+export function comingEffort({ steps, index, gettingReady }: Timer, script: Script): EffortRef | undefined {
   const from = gettingReady ? index : index + 1
   return steps.find((step, at) => at >= from && step.kind === 'work') ?? script.afterRun
 }
