@@ -1,0 +1,85 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { COLUMN, RADIUS, SPACE, TOUCH_SIZE } from '@/config/tokens'
+import { useTheme } from '@/hooks/use-theme'
+
+import { IconButton } from './button'
+import { Row } from './layout'
+import { Overlay } from './overlay'
+import { Text } from './text'
+
+import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet'
+import type { ReactElement, ReactNode } from 'react'
+
+export interface SheetProps {
+  title: string
+  onClose: () => void
+  /** One or two `<Button grow>`. */
+  actions?: ReactNode
+  children?: ReactNode
+}
+
+const SLIDE = { duration: 200 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { ...COLUMN, flex: 1 },
+  paper: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  handle: { alignItems: 'center', paddingTop: SPACE.sm },
+  grip: { width: 36, height: 4, borderRadius: RADIUS.pill },
+  content: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
+  actions: { marginTop: SPACE.xs },
+  title: { flex: 1, marginLeft: TOUCH_SIZE },
+})
+
+// The library's own background and handle announce themselves as sliders.
+function Paper({ style }: BottomSheetBackgroundProps): ReactElement {
+  const { colors } = useTheme()
+  return <View style={[style, styles.paper, { backgroundColor: colors.card }]} />
+}
+
+function Handle(): ReactElement {
+  const { colors } = useTheme()
+  return <View style={styles.handle}><View style={[styles.grip, { backgroundColor: colors.muted }]} /></View>
+}
+
+export function SheetPanel({ title, onClose, actions, children }: SheetProps): ReactElement {
+  const { colors, largeText } = useTheme()
+  const insets = useSafeAreaInsets()
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <View style={[styles.column, { marginTop: insets.top + SPACE.xxl }]} pointerEvents="box-none">
+            <BottomSheet
+              enablePanDownToClose
+              onClose={onClose}
+              animationConfigs={SLIDE}
+              backgroundComponent={Paper}
+              handleComponent={Handle}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+            >
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, { paddingBottom: SPACE.lg + insets.bottom }]}
+              >
+                <Row gap="none">
+                  <Text role="heading" aria-level={2} variant="heading" center style={styles.title}>{title}</Text>
+                  <IconButton label="Close" icon="close" color="secondary" onPress={onClose} />
+                </Row>
+                {children}
+                {actions && <Row gap="md" align="stretch" wrap={largeText} style={styles.actions}>{actions}</Row>}
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Overlay>
+  )
+}

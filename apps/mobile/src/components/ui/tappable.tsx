@@ -1,0 +1,36 @@
+import { Pressable } from 'react-native'
+
+import { TOUCH_SIZE } from '@/config/tokens'
+import { pressHaptic } from '@/lib/haptics'
+
+import type { ReactElement } from 'react'
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native'
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** The accessible name. */
+  label: string
+  onPress: () => void
+  style?: StyleProp<ViewStyle>
+}
+
+/** The base of every control: named, large enough for a thumb, and it shows that it was pressed. */
+export function Tappable({ label, onPress, role = 'button', disabled, style, ...rest }: TappableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => {
+        pressHaptic()
+        onPress()
+      }}
+      style={({ pressed }) => [
+        { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
+        style,
+        pressed && { opacity: 0.7 },
+        disabled && { opacity: 0.4 },
+      ]}
+      {...rest}
+    />
+  )
+}

@@ -1,0 +1,29 @@
+import { REDIRECT_PATH } from '@workout-plan/core/api/oauth'
+import { maybeCompleteAuthSession } from 'expo-web-browser'
+
+const LOCK = 'workout-plan'
+// A reloading page holds the lock for a moment longer.
+const HANDOVER_MS = 1000
+
+export function finishesSignInPopup(): boolean {
+  return window.location.pathname === `/${REDIRECT_PATH}` && maybeCompleteAuthSession().type === 'success'
+}
+
+/** Resolves once no other tab runs the app, because SQLite's files open in one tab only. */
+export function claimWindow(onTaken: () => void): Promise<void> {
+  const waiting = setTimeout(onTaken, HANDOVER_MS)
+  return new Promise((resolve) => {
+    void navigator.locks.request(LOCK, () => {
+      clearTimeout(waiting)
+      resolve()
+      return new Promise(() => {})
+    })
+  })
+}
+
+export function keepForOffline(): void {
+  if (__DEV__)
+    return
+  // Either can be refused, as in a private window; the app then works online only.
+  void Promise.allSettled([navigator.serviceWorker.register('/sw.js'), navigator.storage.persist()])
+}

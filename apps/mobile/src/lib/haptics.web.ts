@@ -1,0 +1,2 @@
+/** Web pages do not buzz on a press. */
+export function pressHaptic(): void {}

@@ -1,0 +1,5 @@
+import { createDeviceStore } from './device-store'
+
+export type ThemeChoice = 'system' | 'light' | 'dark'
+
+export const themeStore = createDeviceStore<ThemeChoice>('theme', 'system')
