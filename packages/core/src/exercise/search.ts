@@ -1,14 +1,17 @@
 import Fuse from 'fuse.js/basic'
 
 import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '../model/labels'
+import { hasGearFor } from './library'
 
-import type { Equipment, Muscle } from '../model/vocabulary'
+import type { Equipment, Gear, Muscle } from '../model/vocabulary'
 import type { Exercise } from './schema'
 
 export interface ExerciseQuery {
   text: string
   muscle?: Muscle
   equipment?: Equipment
+  /** Only what can be done with this. */
+  gear?: readonly Gear[]
 }
 
 export type ExerciseSearch = (query: ExerciseQuery) => Exercise[]
@@ -102,10 +105,11 @@ function entryCost({ exercise, labels, tags }: Entry, words: readonly string[], 
   )))
 }
 
-function passesFilters(exercise: Exercise, { muscle, equipment }: ExerciseQuery): boolean {
+function passesFilters(exercise: Exercise, { muscle, equipment, gear }: ExerciseQuery): boolean {
   const pieces: Equipment[] = [exercise.equipment, ...exercise.needs]
   return (muscle === undefined || exercise.muscleGroup === muscle)
     && (equipment === undefined || pieces.includes(equipment))
+    && (gear === undefined || hasGearFor(exercise.needs, gear))
 }
 
 /**

@@ -1,0 +1,110 @@
+import { FlashList } from '@shopify/flash-list'
+import { createExerciseSearch } from '@workout-plan/core/exercise/search'
+import { useEffect, useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { EmptyState } from '@/components/ui/empty-state'
+import { Skeleton } from '@/components/ui/skeleton'
+import { Text } from '@/components/ui/text'
+import { SPACE } from '@/config/tokens'
+import { useLibrary } from '@/hooks/queries/use-library'
+import { useRecentExerciseIds } from '@/hooks/queries/use-recent-exercises'
+import { useTrainingSettings } from '@/hooks/queries/use-training-settings'
+
+import { PickerFilters } from './picker-filters'
+import { PickerRow } from './picker-row'
+
+import type { Filters } from './picker-filters'
+import type { FlashListRef } from '@shopify/flash-list'
+import type { ExerciseLibrary } from '@workout-plan/core/exercise/library'
+import type { Exercise } from '@workout-plan/core/exercise/schema'
+import type { ExerciseSearch } from '@workout-plan/core/exercise/search'
+import type { ReactElement } from 'react'
+
+/** A heading or an exercise. */
+type Line = string | Exercise
+
+const MOST_SUGGESTED = 6
+const NO_ANCHORING = { disabled: true }
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: SPACE.giant },
+  padded: { padding: SPACE.lg },
+  heading: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+})
+
+const searches = new WeakMap<ExerciseLibrary, ExerciseSearch>()
+
+function searchOf(library: ExerciseLibrary): ExerciseSearch {
+  const search = searches.get(library) ?? createExerciseSearch(library.values())
+  searches.set(library, search)
+  return search
+}
+
+/** A short list goes on top, and its exercises are not listed twice. */
+function withShortList(found: Exercise[], heading: string, ids: readonly string[]): Line[] {
+  const first = ids.flatMap(id => found.find(exercise => exercise.id === id) ?? [])
+  const others = found.filter(exercise => !first.includes(exercise))
+  return first.length === 0 ? found : [heading, ...first, ...(others.length > 0 ? ['More exercises', ...others] : [])]
+}
+
+interface PickerResultsProps {
+  text: string
+  suggested: readonly Exercise[] | undefined
+  /** Missing where the first tap answers. */
+  chosenIds: readonly string[] | undefined
+  onToggle: (exercise: Exercise) => void
+  onOpen: (exercise: Exercise) => void
+  onCreate: () => void
+  onScroll: () => void
+}
+
+export function PickerResults(props: PickerResultsProps): ReactElement {
+  const { text, suggested, chosenIds, onToggle, onOpen, onCreate, onScroll } = props
+  const library = useLibrary()
+  const recentIds = useRecentExerciseIds()
+  const myGear = useTrainingSettings()?.gear
+  const [filters, setFilters] = useState<Filters>({})
+  const listRef = useRef<FlashListRef<Line>>(null)
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [text])
+
+  if (!library || !recentIds)
+    return <View style={styles.padded}><Skeleton heights={[36, 36, 56, 56, 56, 56]} /></View>
+
+  const found = searchOf(library)({ text, ...filters })
+  const shortList = suggested?.length
+    ? { heading: 'Suggested', ids: suggested.slice(0, MOST_SUGGESTED).map(exercise => exercise.id) }
+    : { heading: 'Recent', ids: recentIds }
+  const isFiltered = Object.values(filters).some(Boolean)
+  const nothingFound = isFiltered
+    ? { hint: 'Filters are on.', action: { label: 'Clear filters', onPress: () => setFilters({}) } }
+    : {
+        hint: library.size > 0 ? 'Try another name, or add it yourself.' : 'The library loads once you are online.',
+        action: { label: 'Create exercise', onPress: onCreate },
+      }
+  return (
+    <FlashList
+      ref={listRef}
+      data={text.trim() === '' ? withShortList(found, shortList.heading, shortList.ids) : found}
+      getItemType={line => typeof line}
+      renderItem={({ item: line }) => typeof line === 'string'
+        ? <Text role="heading" aria-level={2} variant="small" weight="bold" style={styles.heading}>{line}</Text>
+        : (
+            <PickerRow
+              exercise={line}
+              place={chosenIds && chosenIds.indexOf(line.id) + 1}
+              onToggle={onToggle}
+              onOpen={onOpen}
+            />
+          )}
+      ListHeaderComponent={<PickerFilters filters={filters} myGear={myGear} onChange={setFilters} />}
+      ListEmptyComponent={(
+        <View style={styles.padded}><EmptyState icon="search" title="No exercises match" {...nothingFound} /></View>
+      )}
+      contentContainerStyle={styles.list}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      keyboardShouldPersistTaps="always"
+      onScrollBeginDrag={onScroll}
+    />
+  )
+}
