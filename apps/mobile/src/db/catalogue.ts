@@ -1,18 +1,25 @@
+import { buildLibrary } from '@workout-plan/core/exercise/library'
+import { summarisePlan } from '@workout-plan/core/finder/summary'
 import { inArray } from 'drizzle-orm'
 
 import { inTransaction } from './database'
 import { writeDocument } from './documents'
-import { putRecords } from './records'
-import { cataloguePlans, exercises } from './schema'
+import { allRecords, putRecords } from './records'
+import { cataloguePlans, exercises, planSummaries } from './schema'
 
 import type { CatalogueReply } from '@workout-plan/core/api/schema'
 
+/** All or nothing, so a refresh that is cut short leaves the old catalogue whole. */
 export function storeCatalogue(reply: CatalogueReply): Promise<void> {
   return inTransaction(async (tx) => {
-    const withdrawn = reply.complete ? undefined : inArray(cataloguePlans.id, reply.withdrawnPlanIds)
-    await tx.delete(cataloguePlans).where(withdrawn)
+    for (const table of [cataloguePlans, planSummaries])
+      await tx.delete(table).where(reply.complete ? undefined : inArray(table.id, reply.withdrawnPlanIds))
     await putRecords(tx, exercises, reply.exercises)
     await putRecords(tx, cataloguePlans, reply.plans)
+    // A changed exercise can change the equipment or minutes of plans that did not change themselves.
+    const affected = !reply.complete && reply.exercises.length > 0 ? await allRecords(tx, cataloguePlans) : reply.plans
+    const library = buildLibrary(await allRecords(tx, exercises))
+    await putRecords(tx, planSummaries, affected.map(plan => summarisePlan(plan, library)))
     await writeDocument(tx, 'catalogueRevision', reply.revision)
   })
 }

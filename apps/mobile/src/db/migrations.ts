@@ -8,6 +8,7 @@ const MIGRATIONS = [
   CREATE TABLE exercises (id TEXT PRIMARY KEY, data TEXT NOT NULL);
 
   CREATE TABLE catalogue_plans (id TEXT PRIMARY KEY, data TEXT NOT NULL);
+  CREATE TABLE plan_summaries (id TEXT PRIMARY KEY, data TEXT NOT NULL);
 
   CREATE TABLE own_exercises (id TEXT PRIMARY KEY, data TEXT NOT NULL);
 

@@ -2,6 +2,7 @@ import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
 import type { BodyEntry } from '@workout-plan/core/body/schema'
 import type { Exercise, OwnExercise } from '@workout-plan/core/exercise/schema'
+import type { PlanSummary } from '@workout-plan/core/finder/summary'
 import type { ExpertPlan, Favourite, UserPlan } from '@workout-plan/core/plan/schema'
 import type { WorkoutLog } from '@workout-plan/core/workout/log-schema'
 
@@ -19,6 +20,9 @@ export const documents = sqliteTable('documents', { name: text().primaryKey(), d
 export const exercises = recordTable<Exercise>('exercises')
 
 export const cataloguePlans = recordTable<ExpertPlan>('catalogue_plans')
+
+/** Derived from the catalogue, so that the finder parses no sessions. */
+export const planSummaries = recordTable<PlanSummary>('plan_summaries')
 
 export const ownExercises = recordTable<OwnExercise>('own_exercises')
 

@@ -8,6 +8,8 @@ export interface Connection {
   connected: boolean
   /** The last request got an answer from the backend. */
   answering: boolean
+  /** The last refresh of the catalogue failed, whatever other calls have done since. */
+  catalogueStale?: boolean
 }
 
 export const connection = createStore<Connection>(() => ({ connected: true, answering: true }))

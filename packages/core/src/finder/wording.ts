@@ -5,23 +5,12 @@ import type { Gear, Goal, Level } from '../model/vocabulary'
 import type { FilterKey, FilterValues, Kit } from './filters'
 import type { Focus } from './focus'
 
-export const GOAL_GUIDES: Record<Goal, { training: string, expect: string }> = {
-  lose_weight: {
-    training: 'Intervals and circuits, with lifting to keep your muscle.',
-    expect: 'Stamina improves within weeks. The scales also depend on what you eat.',
-  },
-  build_muscle: {
-    training: 'Heavier sets of 6–12 reps, with full rests.',
-    expect: 'Strength rises first. Visible size takes two to three months.',
-  },
-  tone: {
-    training: 'Whole-body sets of 10–15 reps, with extra glutes and core.',
-    expect: 'Firmer muscles in about two months. How much shows depends on body fat.',
-  },
-  fitness: {
-    training: 'Strength and cardio together, in a week you can keep up.',
-    expect: 'Stairs, sport and carrying feel easier in about a month.',
-  },
+/** What training for each goal looks like, and what to expect of it. */
+export const GOAL_GUIDES: Record<Goal, string> = {
+  lose_weight: 'Intervals, circuits and lifting. Stamina comes first; weight follows your diet.',
+  build_muscle: 'Heavy sets of 6–12 reps. Stronger in weeks, bigger in two or three months.',
+  tone: 'Sets of 10–15 reps, with extra glutes and core. Firmer in about two months.',
+  fitness: 'Strength and cardio mixed. Stairs and sport feel easier in about a month.',
 }
 
 export const LEVEL_GUIDES: Record<Level, string> = {

@@ -1,6 +1,9 @@
+import { useStore } from 'zustand'
+
 import { SPACE } from '@/config/tokens'
 import { useIsOffline } from '@/hooks/use-offline'
 import { useTheme } from '@/hooks/use-theme'
+import { connection } from '@/lib/connection'
 
 import { Icon } from './icon'
 import { Row } from './layout'
@@ -10,7 +13,8 @@ import type { ReactElement } from 'react'
 
 export function OfflineBanner(): ReactElement | null {
   const { colors } = useTheme()
-  if (!useIsOffline())
+  const catalogueStale = useStore(connection, state => state.catalogueStale)
+  if (!useIsOffline() && !catalogueStale)
     return null
   return (
     <Row role="status" justify="center" style={{ padding: SPACE.xs, backgroundColor: colors.warningFill }}>
