@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 
+import { withEntitlementsPlist } from 'expo/config-plugins'
+
 import type { ExpoConfig } from 'expo/config'
 
 const APP_ID = process.env.APP_ID ?? 'app.workoutplan'
@@ -27,7 +29,10 @@ const config: ExpoConfig = {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#000000' },
     googleServicesFile: hasFirebase ? FIREBASE_ANDROID : undefined,
+    // Without it, Android may deliver the end of a rest minutes late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -39,10 +44,15 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: '#000000' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
     'expo-sqlite',
     'expo-web-browser',
     ...hasFirebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : [],
   ],
 }
 
-export default config
+// expo-notifications always adds the push entitlement, and the timer's notifications are local.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults['aps-environment']
+  return project
+})

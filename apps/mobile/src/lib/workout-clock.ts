@@ -1,25 +1,24 @@
 import { markAfterAbsence, markAfterLaunch, markWhileOpen } from '@workout-plan/core/timer/clock'
 import { AppState } from 'react-native'
-import { createMMKV } from 'react-native-mmkv'
+
+import { deviceStorage, readJson } from './key-value'
 
 import type { ClockMark, DeviceTime } from '@workout-plan/core/timer/clock'
 
 /** A larger gap between the two clocks means that the wall clock was set. */
 const CLOCK_CHANGE_MS = 1000
-
-const storage = createMMKV({ id: 'workout-clock' })
+const KEY = 'workout-clock'
 
 function deviceTime(): DeviceTime {
   return { wall: Date.now(), steady: performance.now() }
 }
 
 function keep(mark: ClockMark): ClockMark {
-  storage.set('mark', JSON.stringify(mark))
+  deviceStorage().set(KEY, JSON.stringify(mark))
   return mark
 }
 
-const stored = storage.getString('mark')
-let base = markAfterLaunch(stored === undefined ? undefined : JSON.parse(stored), deviceTime())
+let base = markAfterLaunch(readJson<ClockMark | undefined>(deviceStorage(), KEY, undefined), deviceTime())
 let away = AppState.currentState === 'background'
 let latest = base.time
 

@@ -1,0 +1,34 @@
+import { StatusBar } from 'expo-status-bar'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { STAGE_TONES } from '@/config/stage-tones'
+import { COLUMN, SPACE } from '@/config/tokens'
+import { ThemeContext, useTheme } from '@/hooks/use-theme'
+
+import type { StageTone } from '@/config/stage-tones'
+import type { ReactElement, ReactNode } from 'react'
+
+/** The stage doesn't scroll, and its text is large to begin with. */
+export const STAGE_TEXT_SCALE = 1.2
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { ...COLUMN, flex: 1, gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+})
+
+/** A screen in one colour. Primitives inside it take their colours from the tone. */
+export function Stage({ tone, children }: { tone: StageTone, children: ReactNode }): ReactElement {
+  const theme = useTheme()
+  const insets = useSafeAreaInsets()
+  const colors = STAGE_TONES[tone]
+  const frame = { paddingTop: insets.top + SPACE.sm, paddingBottom: insets.bottom + SPACE.lg }
+  return (
+    <ThemeContext value={{ ...theme, colors }}>
+      <StatusBar style={tone === 'leadIn' ? 'dark' : 'light'} />
+      <View style={[styles.fill, frame, { backgroundColor: colors.background }]}>
+        <View style={styles.column}>{children}</View>
+      </View>
+    </ThemeContext>
+  )
+}
