@@ -33,7 +33,7 @@ export function useBeat(pace: Pace, running: boolean): Beat {
         reach(last)
       }
     }
-    pulse()
+    timeout = setTimeout(pulse, 1000)
     const release = keepRunningUnderLock(0, pulse)
     return () => {
       clearTimeout(timeout)
