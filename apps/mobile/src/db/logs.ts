@@ -1,3 +1,4 @@
+import { waysOf } from '@workout-plan/core/load/history'
 import { bestWeightKg, setsByExercise, volumeKg } from '@workout-plan/core/workout/totals'
 import { desc, sql } from 'drizzle-orm'
 
@@ -17,7 +18,7 @@ function summaryOf(log: WorkoutLog): LogSummary {
 
 function exercisesOf({ id, startedAt, localDate, sets }: WorkoutLog): (typeof loggedExercises.$inferSelect)[] {
   return [...setsByExercise(sets)].map(([exerciseId, own]) =>
-    ({ exerciseId, startedAt, logId: id, localDate, bestKg: bestWeightKg(own) }))
+    ({ exerciseId, startedAt, logId: id, localDate, bestKg: bestWeightKg(own), ways: waysOf(own) }))
 }
 
 /** The one way to save, correct or delete logs, since it keeps the derived tables in step. Needs a transaction. */

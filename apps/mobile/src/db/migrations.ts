@@ -41,6 +41,7 @@ const MIGRATIONS = [
     log_id TEXT NOT NULL,
     local_date TEXT NOT NULL,
     best_kg REAL NOT NULL,
+    ways TEXT NOT NULL,
     PRIMARY KEY (exercise_id, started_at, log_id)
   ) WITHOUT ROWID;
   CREATE INDEX logged_exercises_by_log ON logged_exercises (log_id);

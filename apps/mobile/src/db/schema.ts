@@ -57,4 +57,6 @@ export const loggedExercises = sqliteTable('logged_exercises', {
   logId: text('log_id').notNull(),
   localDate: text('local_date').notNull(),
   bestKg: real('best_kg').notNull(),
+  /** How it was done: plain, timed, in a Hatfield tier. Empty where it was only a warm-up. */
+  ways: text().notNull(),
 })

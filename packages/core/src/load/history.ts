@@ -1,5 +1,5 @@
 import type { PlanItem } from '../plan/schema'
-import type { SetLog } from '../workout/log-schema'
+import type { SetLog, WorkoutLog } from '../workout/log-schema'
 
 /** An exercise's sets in one saved workout, without the warm-up sets. */
 export interface Performance {
@@ -17,6 +17,16 @@ export interface ExerciseHistory {
 }
 
 export const NO_HISTORY: ExerciseHistory = { recent: [], bestKg: 0 }
+
+export function performanceIn({ localDate, loadPct, sets }: WorkoutLog, exerciseId: string): Performance {
+  return { localDate, loadPct, sets: sets.filter(set => set.exerciseId === exerciseId && set.role !== 'warmup') }
+}
+
+/** Names how an exercise was done in a workout, so that the last time for each way can be looked up. */
+export function waysOf(sets: readonly SetLog[]): string {
+  const working = sets.filter(set => set.role !== 'warmup')
+  return [...new Set(working.map(set => set.tier ?? (set.durationSec === undefined ? 'plain' : 'timed')))].sort().join()
+}
 
 /** What was on the bar, or the assistance. */
 export function loadOf(set: Pick<SetLog, 'weightKg' | 'assistKg'>): number | undefined {

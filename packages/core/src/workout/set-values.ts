@@ -60,15 +60,18 @@ export function valuesOf(workout: Workout, ref: EffortRef): SetValues {
 }
 
 /**
- * The usual load, where `loadKg` is so far from it that the user should be asked.
+ * The usual load, where a set's own is so far from it that the user should be asked.
  * A load that is already logged today counts as usual, so it is asked about once.
  */
-export function usualLoadIfFarOff(workout: Workout, itemId: string, loadKg = 0): number | undefined {
-  const item = itemOf(workout, itemId)
+export function usualLoadIfFarOff(workout: Workout, ref: EffortRef): number | undefined {
+  const item = itemOf(workout, ref.itemId)
   if (item?.role !== 'main')
     return undefined
   const { recent, bestKg } = historyOf(workout, item)
   const past = recent.flatMap(({ sets }) => sets.map(set => loadOf(set) ?? 0))
-  const today = Object.values(workout.done).filter(set => set.exerciseId === item.exerciseId)
-  return farOffFrom(loadKg, [bestKg, ...past, ...today.map(set => set.loadKg ?? 0)])
+  const ramps = workout.items.filter(other => other.role === 'warmup').flatMap(effortsOfItem).map(effortKey)
+  const today = Object.entries(workout.done)
+    .filter(([key, set]) => key !== effortKey(ref) && set.exerciseId === item.exerciseId && !ramps.includes(key))
+    .map(([, set]) => set.loadKg ?? 0)
+  return farOffFrom(valuesOf(workout, ref).loadKg ?? 0, [bestKg, ...past, ...today])
 }

@@ -62,9 +62,20 @@ describe('filling in', () => {
   })
 
   it('queries a far-off weight until it is logged', () => {
-    expect(usualLoadIfFarOff(bench(), 'bench', 600)).toBe(80)
-    expect(usualLoadIfFarOff(play(bench(), enter('bench', 0, { loadKg: 600 }), tick('bench')), 'bench', 600))
-      .toBeUndefined()
+    const slipped = play(bench(), enter('bench', 0, { loadKg: 600 }))
+    expect(usualLoadIfFarOff(slipped, ref('bench'))).toBe(80)
+    expect(usualLoadIfFarOff(play(slipped, tick('bench')), ref('bench', 1))).toBeUndefined()
+  })
+
+  it('does not judge a first attempt by its warm-up sets', () => {
+    const ramp = { type: 'addWarmUp', itemId: 'row', sets: [{ loadKg: 20, reps: 10 }] }
+    const workout = play(bench(), enter('row', 0, { loadKg: 60 }), ramp)
+    expect(usualLoadIfFarOff(play(workout, tick(nextEffort(workout).itemId)), ref('row'))).toBeUndefined()
+  })
+
+  it('takes back a typed weight without a trace', () => {
+    const workout = play(bench(), enter('bench', 0, { loadKg: 1 }), enter('bench', 0, { loadKg: undefined }))
+    expect(loads(workout)).toEqual([60, 70, 80])
   })
 })
 

@@ -60,13 +60,14 @@ export function untick(workout: Workout, refs: readonly EffortRef[]): Workout {
   }, reopened)
 }
 
-/** Fills in an open set or corrects a logged one. */
+/** Fills in an open set or corrects a logged one. On an open set, `undefined` takes back what was typed. */
 export function enterValues(workout: Workout, ref: EffortRef, values: TypedValues): Workout {
   const key = effortKey(ref)
   const set = workout.done[key]
   const done = set ? { ...workout.done, [key]: withTyped(set, values) } : workout.done
   const wasSwapped = set && set.exerciseId !== itemOf(workout, ref.itemId)?.exerciseId
-  const typed = wasSwapped ? workout.typed : { ...workout.typed, [key]: { ...workout.typed[key], ...values } }
+  const fields = Object.entries({ ...workout.typed[key], ...values }).filter(([, value]) => value !== undefined)
+  const typed = wasSwapped ? workout.typed : { ...workout.typed, [key]: Object.fromEntries(fields) }
   return { ...workout, done, typed }
 }
 
