@@ -46,7 +46,7 @@ export function reviewLevel(move: Move, level: Level): Finding[] {
   ]
 }
 
-function reps({ item, exercise }: Move, goal: Goal): Finding[] {
+function repsForGoal({ item, exercise }: Move, goal: Goal): Finding[] {
   if (item.reps === undefined || item.tier || exercise.timed)
     return []
   const range = repRangeFor(exercise, goal)
@@ -54,19 +54,19 @@ function reps({ item, exercise }: Move, goal: Goal): Finding[] {
   return flag(!fits, 'reps-off-goal', `For ${AIMS[goal]}, ${spanOf(range)} reps suit ${exercise.name}.`, item.id)
 }
 
-function leastRest({ item, exercise }: Move): number {
-  if (item.reps === undefined)
+/** After a straight set of so many reps, or after a hold. */
+export function leastRestSec(exercise: Exercise, reps: number | undefined): number {
+  if (reps === undefined)
     return MIN_REST_SEC.other
-  if (item.reps <= HEAVY_REPS)
+  if (reps <= HEAVY_REPS)
     return MIN_REST_SEC.heavy
   return exercise.compound ? MIN_REST_SEC.compound : MIN_REST_SEC.other
 }
 
-function rest(move: Move): Finding[] {
-  const { item, exercise } = move
+function rest({ item, exercise }: Move): Finding[] {
   if (item.tier || takesTurns(item.block?.method ?? 'classic'))
     return []
-  const least = leastRest(move)
+  const least = leastRestSec(exercise, item.reps)
   const message = `Rest at least ${formatDuration(least)} after ${exercise.name}, so that the next set is a good one.`
   return flag(item.restSec + (item.setRestSec ?? 0) < least, 'rest-too-short', message, item.id)
 }
@@ -77,7 +77,7 @@ export function reviewPrescription(move: Move, { goal }: Trainee): Finding[] {
   const unsafe = isHardInterval(item) || (item.workSec !== undefined && item.effort === 'hard')
   const rushed = `${exercise.name} is risky at full effort against the clock. Use reps, or a simpler move.`
   return [
-    ...isLifting(item, exercise) ? [...reps(move, goal), ...rest(move)] : [],
+    ...isLifting(item, exercise) ? [...repsForGoal(move, goal), ...rest(move)] : [],
     ...flag(exercise.timed && item.reps !== undefined, 'needs-timing', `Set a time for ${exercise.name}.`, item.id),
     ...flag(unsafe && !exercise.intervalSafe, 'unsafe-interval', rushed, item.id),
   ]

@@ -4,16 +4,16 @@ import { LEVEL_CAPS, MAX_DIRECT_SETS_A_SESSION, WARM_UP_MINUTES } from './thresh
 import { isHardInterval, minutesOf } from './training-day'
 import { LIFTERS, muscleWord } from './wording'
 
+import type { Prescription } from '../methods/blocks'
 import type { Level, Muscle } from '../model/vocabulary'
-import type { PlanItem } from '../plan/schema'
 import type { Finding } from './finding'
 import type { Move, TrainingDay } from './training-day'
 
 const ALL_OUT_SEC = 180
 
 /** Sprints, known by their long recovery, and 4 × 4 min. */
-export function needsLongWarmUp(item: PlanItem): boolean {
-  return isHardInterval(item) && Math.max(item.workSec ?? 0, item.restSec) >= ALL_OUT_SEC
+export function needsLongWarmUp({ effort, workSec, restSec }: Prescription): boolean {
+  return effort === 'hard' && workSec !== undefined && Math.max(workSec, restSec) >= ALL_OUT_SEC
 }
 
 function bookends(day: TrainingDay): Finding[] {

@@ -44,7 +44,8 @@ export function isLifting(item: PlanItem, exercise: Exercise): boolean {
   return workKindOf(item) === 'sets' && exercise.pattern !== 'cardio' && exercise.pattern !== 'mobility'
 }
 
-function sharesOf(exercise: Exercise, keyOf: (muscle: Muscle) => string): Map<string, number> {
+/** How much one set counts for each muscle that it works. */
+export function sharesOf(exercise: Exercise, keyOf: (muscle: Muscle) => string): Map<string, number> {
   const shares = new Map(exercise.secondaryMuscles.map(muscle => [keyOf(muscle), INDIRECT_SHARE]))
   return shares.set(keyOf(exercise.muscleGroup), 1)
 }

@@ -1,4 +1,4 @@
-import { EXERCISES } from '@workout-plan/content/exercises/library'
+import { buildCatalogue } from '@workout-plan/content/catalogue'
 
 import { changeContent } from './entries'
 
@@ -9,7 +9,8 @@ import type { ContentKind, Fields } from '../../db/schema'
 export type Bundle = Record<ContentKind, readonly { id: string }[]>
 
 export async function loadBundle(): Promise<Bundle> {
-  return { exercise: EXERCISES, plan: [], article: [] }
+  const { exercises, plans } = buildCatalogue()
+  return { exercise: exercises, plan: plans, article: [] }
 }
 
 /** Runs at every start. It writes only the release's side of each entry, never an editor's. */

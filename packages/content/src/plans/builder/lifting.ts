@@ -1,0 +1,98 @@
+import { pairingFault } from '@workout-plan/core/coaching/method-rules'
+import { tierPrescription } from '@workout-plan/core/methods/blocks'
+import { HATFIELD_TIERS } from '@workout-plan/core/model/vocabulary'
+import { HATFIELD_RECIPES } from '@workout-plan/core/plan/hatfield'
+
+import { HATFIELD_BLOCKS } from '../parts/lifting-sessions'
+import { swingOf } from './draft'
+import { mostSets, prescribe, startingSets } from './prescribe'
+
+import type { LiftingSession, Pair } from '../parts/lifting-sessions'
+import type { Movement } from '../parts/movements'
+import type { DraftBlock, PlanContext } from './draft'
+import type { Place } from './prescribe'
+import type { Exercise } from '@workout-plan/core/exercise/schema'
+
+const MAX_SPINE_LOADERS = 2
+const LEAD_LIFTS = 2
+const CHANGEOVER_SEC = 15
+const PAIR_REST_SEC = { short: 60, usual: 75, muscleBuilding: 90, afterBarbell: 120 }
+
+type Choose = (movement: Movement, fits?: (exercise: Exercise) => boolean) => Exercise | undefined
+
+/** No exercise twice, no compound lift after its muscle's isolation, and no lower back worked all session. */
+function sessionChooser({ picker }: PlanContext): Choose {
+  const taken: Exercise[] = []
+  const follows = (exercise: Exercise): boolean => !taken.includes(exercise)
+    && !(exercise.compound && taken.some(earlier => !earlier.compound && earlier.muscleGroup === exercise.muscleGroup))
+    && !(exercise.loadsSpine && taken.filter(earlier => earlier.loadsSpine).length >= MAX_SPINE_LOADERS)
+  return (movement, fits = () => true) => {
+    const chosen = picker.pick(movement, exercise => follows(exercise) && fits(exercise))
+    if (chosen)
+      taken.push(chosen)
+    return chosen
+  }
+}
+
+function hatfieldBlock(muscle: keyof typeof HATFIELD_BLOCKS, choose: Choose): DraftBlock {
+  const items = HATFIELD_TIERS.map((tier, index) => {
+    const movement = HATFIELD_BLOCKS[muscle][index]
+    const exercise = movement && choose(movement, ({ compound, loadKind, perSide }) =>
+      compound === HATFIELD_RECIPES[tier].compound && loadKind !== 'bodyweight' && !perSide)
+    if (!exercise)
+      throw new Error(`the kit has no ${tier} Hatfield exercise for ${muscle}`)
+    // Fifteen reps of a compound lift take more than the shortest rest that the tier allows.
+    return { exercise, ...tierPrescription(tier), ...tier === 'moderate' && { restSec: 90 } }
+  })
+  return { method: 'hatfield', items }
+}
+
+function straightSets(exercise: Exercise, place: Place, context: PlanContext): DraftBlock {
+  const item = prescribe(exercise, startingSets(exercise, place, context), place, context)
+  return { method: 'classic', items: [item], maxSets: mostSets(place, context) }
+}
+
+function pairRest(pair: readonly Exercise[], { isBrief }: Place, context: PlanContext): number {
+  const least = PAIR_REST_SEC.short + swingOf(context, 'restSec').down
+  if (isBrief || pair.every(exercise => !exercise.compound))
+    return least
+  if (pair.some(exercise => exercise.loadsSpine))
+    return PAIR_REST_SEC.afterBarbell
+  return Math.max(least, context.goal === 'build_muscle' ? PAIR_REST_SEC.muscleBuilding : PAIR_REST_SEC.usual)
+}
+
+/** One barbell is all that anyone can claim in a busy gym. */
+function makesPair(first: Exercise, second: Exercise): boolean {
+  return !pairingFault(first, second) && !(first.needs.includes('barbell') && second.needs.includes('barbell'))
+}
+
+function superset([one, other]: Pair, place: Place, choose: Choose, context: PlanContext): DraftBlock[] {
+  const first = choose(one)
+  const second = choose(other, exercise => !first || makesPair(first, exercise))
+  if (!first || !second)
+    return [first, second].flatMap(exercise => exercise ? [straightSets(exercise, place, context)] : [])
+  const sets = Math.max(startingSets(first, place, context), startingSets(second, place, context))
+  // Nobody lifts their heaviest with a second exercise waiting, so a pair has no lead lift.
+  const unhurried = { ...place, isLead: false }
+  const items = [
+    { ...prescribe(first, sets, unhurried, context), restSec: CHANGEOVER_SEC },
+    { ...prescribe(second, sets, unhurried, context), restSec: pairRest([first, second], place, context) },
+  ]
+  return [{ method: 'supersets', items, maxSets: mostSets(place, context) }]
+}
+
+export function liftingBlocks(session: LiftingSession, context: PlanContext): DraftBlock[] {
+  const choose = sessionChooser(context)
+  const blocks = (session.hatfield ?? []).map(muscle => hatfieldBlock(muscle, choose))
+  for (const lift of session.lifts) {
+    const place = { isLead: blocks.flatMap(block => block.items).length < LEAD_LIFTS, isBrief: session.brief ?? false }
+    if (typeof lift !== 'string') {
+      blocks.push(...superset(lift, place, choose, context))
+      continue
+    }
+    const exercise = choose(lift)
+    if (exercise)
+      blocks.push(straightSets(exercise, place, context))
+  }
+  return blocks
+}

@@ -1,0 +1,3 @@
+import { buildCatalogue } from '../../catalogue'
+
+console.log(JSON.stringify(buildCatalogue()))
