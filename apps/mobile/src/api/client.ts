@@ -12,7 +12,7 @@ import type { Tokens } from '@/lib/tokens'
 import type { ErrorReply, TokenReply } from '@workout-plan/core/api/schema'
 import type { AxiosRequestConfig, AxiosResponse } from 'axios'
 
-const TIMEOUT_MS = 15_000
+export const TIMEOUT_MS = 15_000
 
 // Without absolute addresses, no call can carry the token to another origin.
 const http = axios.create({ baseURL: BACKEND_URL, timeout: TIMEOUT_MS, allowAbsoluteUrls: false })

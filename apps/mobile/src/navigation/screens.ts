@@ -27,4 +27,5 @@ export const Analysis = deferred(async () => (await import('@/screens/analysis/a
 export const News = deferred(async () => (await import('@/screens/news/news-screen')).NewsScreen)
 export const Article = deferred(async () => (await import('@/screens/news/article-screen')).ArticleScreen)
 export const Paywall = deferred(async () => (await import('@/screens/account/paywall-screen')).PaywallScreen)
+export const Deletion = deferred(async () => (await import('@/screens/account/deletion-screen')).DeletionScreen)
 export const Profile = deferred(async () => (await import('@/screens/account/profile-screen')).ProfileScreen)

@@ -15,12 +15,14 @@ import type { ReactElement } from 'react'
 const BackgroundWork = deferred(async () => (await import('./background-work')).BackgroundWork)
 
 const AFTER_ONBOARDING = { index: 1, routes: [{ name: 'Home' }, { name: 'Finder' }] }
+const HOME = { routes: [{ name: 'Home' }] }
 const WINDOW_TITLE = { formatter: () => 'Workout Plan' }
 
-export function SignedInApp({ userId }: { userId: string }): ReactElement {
+export function SignedInApp({ startAtHome }: { startAtHome: boolean }): ReactElement {
   const { colors, isDark } = useTheme()
   const onboarded = useStore(profileStore, ({ profile }) => profile !== null && isOnboarded(profile))
   const [beganWithOnboarding] = useState(!onboarded)
+  const usualStart = startAtHome ? HOME : undefined
   const base = isDark ? DarkTheme : DefaultTheme
   return (
     <>
@@ -28,7 +30,7 @@ export function SignedInApp({ userId }: { userId: string }): ReactElement {
         ? (
             <NavigationContainer
               linking={LINKS}
-              initialState={beganWithOnboarding ? AFTER_ONBOARDING : undefined}
+              initialState={beganWithOnboarding ? AFTER_ONBOARDING : usualStart}
               documentTitle={WINDOW_TITLE}
               theme={{ ...base, colors: { ...base.colors, background: colors.background } }}
             >
@@ -36,7 +38,7 @@ export function SignedInApp({ userId }: { userId: string }): ReactElement {
             </NavigationContainer>
           )
         : <Onboarding />}
-      <BackgroundWork userId={userId} />
+      <BackgroundWork />
     </>
   )
 }

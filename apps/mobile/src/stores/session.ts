@@ -1,14 +1,14 @@
 import { exchangeCode, fetchSession, revokeTokens } from '@/api/auth'
 import { onSignInRejected } from '@/api/sign-in-rejection'
 import { switchDatabase } from '@/db/database'
-import { createLocalBilling } from '@/lib/billing/local-billing'
 import { setCrashUser } from '@/lib/crash-reports'
 import { showError } from '@/lib/toast'
 import { clearTokens, readTokens, saveTokens } from '@/lib/tokens'
 
-import { entitlementStore, recordCheck, trustedNow } from './entitlement-store'
+import { currentBilling, entitlementStore, recordCheck } from './entitlement-store'
+import { pendingDeletionStore } from './pending-deletion-store'
 import { adoptProfile, sendUnsentProfile } from './profile-store'
-import { signedInStore } from './signed-in-store'
+import { forCurrentAccount, signedInStore } from './signed-in-store'
 
 import type { AuthorisationCode } from '@/api/auth'
 import type { SessionReply } from '@workout-plan/core/api/schema'
@@ -41,12 +41,10 @@ export async function signOut(): Promise<void> {
 }
 
 /** Renews the profile, the tier and the trusted time. */
-export async function checkSession(userId: string): Promise<void> {
-  await sendUnsentProfile()
-  const session = await fetchSession()
-  const purchase = await createLocalBilling(userId, trustedNow).getEntitlement()
-  if (signedInStore.getState() !== session.profile.userId)
-    return
+export async function checkSession(): Promise<void> {
+  await forCurrentAccount(sendUnsentProfile())
+  const session = await forCurrentAccount(fetchSession())
+  const purchase = await forCurrentAccount(currentBilling().getEntitlement())
   const { trialEndsAt, lastCheckedAt } = session.entitlement
   recordCheck({ trialEndsAt, lastCheckedAt, purchase })
   adoptProfile(session.profile)
@@ -54,6 +52,9 @@ export async function checkSession(userId: string): Promise<void> {
 
 export function resumeSession(): void {
   onSignInRejected(() => {
+    // A deletion ends the sign-in itself, and needs the token until the backend has confirmed it.
+    if (pendingDeletionStore.getState())
+      return
     if (signedInStore.getState() !== null)
       showError('Please sign in again. Your data is safe on this device.')
     void signOut()
