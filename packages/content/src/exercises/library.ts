@@ -1,5 +1,5 @@
 import { EXERCISE_FACTS } from './facts'
-import manifest from './media-manifest.json'
+import manifest from './media-manifest.json' with { type: 'json' }
 
 import type { Exercise } from '@workout-plan/core/exercise/schema'
 
