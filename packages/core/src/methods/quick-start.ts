@@ -1,13 +1,15 @@
 import { METHOD_LABELS } from '../model/labels'
+import { LIMITS } from '../model/limits'
 import { NO_PLAN_ID } from '../model/vocabulary'
+import { readNumber } from '../units/typed-number'
 import { buildBlock } from './blocks'
 import { COOL_DOWN_SEC, DEFAULT_HIIT, matchingPreset, TABATA, TABATA_BLOCK_REST_SEC, WARM_UP_SEC } from './presets'
 
 import type { PlanItem, PlanSession } from '../plan/schema'
+import type { NumberRule } from '../units/typed-number'
 import type { Interval, IntervalMethod } from './presets'
 
 export const MAX_QUICK_EXERCISES = 8
-export const QUICK_BLOCKS = { min: 1, max: 8 } as const
 
 const WARM_UP_DRILLS = ['march-on-the-spot', 'arm-circles', 'hip-circles', 'squat-to-reach', 'step-jack']
 const COOL_DOWN_DRILLS = ['march-on-the-spot', 'quad-stretch', 'hamstring-stretch']
@@ -81,4 +83,27 @@ export function quickSession(quick: QuickStart): PlanSession {
     kind: 'intervals',
     items: items.map((item, order) => ({ ...item, order })),
   }
+}
+
+const FIELD_RULES = {
+  workSec: { label: 'Work', range: LIMITS.workSec, suffix: ' seconds' },
+  restSec: { label: 'Rest', range: LIMITS.restSec, suffix: ' seconds' },
+  rounds: { label: 'Rounds', range: LIMITS.rounds },
+  blocks: { label: 'Blocks', range: LIMITS.sets },
+  blockRestSec: { label: 'Rest between blocks', range: LIMITS.restSec, suffix: ' seconds' },
+} satisfies Partial<Record<keyof QuickStart, NumberRule>>
+
+export type QuickField = keyof typeof FIELD_RULES
+
+export function quickFieldLabel(field: QuickField): string {
+  return FIELD_RULES[field].label
+}
+
+/** The number in a field, or a message that says what to type. */
+export function readQuickField(field: QuickField, text: string): number | string {
+  const rule = FIELD_RULES[field]
+  const typed = readNumber(text, { ...rule, whole: true })
+  if (!typed.ok)
+    return typed.message
+  return typed.value ?? `${rule.label}: type a number from ${rule.range.min} to ${rule.range.max}`
 }
