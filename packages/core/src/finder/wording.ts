@@ -1,3 +1,4 @@
+import { LEVEL_CAPS } from '../coaching/thresholds'
 import { listOf } from '../coaching/wording'
 import { countOf, EQUIPMENT_LABELS, GOAL_LABELS, LEVEL_LABELS, METHOD_LABELS } from '../model/labels'
 
@@ -75,4 +76,14 @@ export function gearInBrief(gear: readonly Gear[]): string {
   if (gear.length <= 2)
     return gear.map(piece => EQUIPMENT_LABELS[piece]).join(' + ')
   return needsGym(gear) ? 'Gym' : 'Home gym'
+}
+
+export function daysGuide(days: number, level: Level): string {
+  if (days === 1)
+    return 'One whole-body session. It is a start, though progress is slow.'
+  if (days <= 3)
+    return 'Enough for steady progress, with days to recover in between.'
+  return days > LEVEL_CAPS[level].liftingDays
+    ? 'Not every day will be hard: easy cardio and mobility let you recover.'
+    : 'Room to split the work, so that each muscle gets more attention.'
 }

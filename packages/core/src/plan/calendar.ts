@@ -51,3 +51,13 @@ export function suggestedDates(active: ActivePlan, today: string, lastTrained?: 
   }
   return dates
 }
+
+/** "today", "tomorrow" or a weekday, for a date in the coming week. */
+export function dayInWords(date: string, today: string): string {
+  if (date === today)
+    return 'today'
+  if (date === dayAfter(today, 1))
+    return 'tomorrow'
+  const weekday = WEEKDAYS[datesOfWeek(date).indexOf(date)] ?? date
+  return date === dayAfter(today, 7) ? `next ${weekday}` : weekday
+}

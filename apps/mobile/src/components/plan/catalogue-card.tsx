@@ -16,7 +16,7 @@ import type { ReactElement } from 'react'
 
 const NONE: readonly string[] = []
 
-function factsOf(plan: PlanSummary): string[] {
+export function factsOf(plan: PlanSummary): string[] {
   return [METHOD_LABELS[plan.method], countOf(plan.daysPerWeek, 'day'), `${plan.minutes} min`, gearInBrief(plan.gear)]
 }
 

@@ -1,0 +1,92 @@
+import { currentPhase, planName, sessionsThisWeek } from '@workout-plan/core/plan/active-plan'
+import { progressOf } from '@workout-plan/core/plan/progress'
+import { useState } from 'react'
+
+import { SESSION_ICONS } from '@/components/plan/session-kinds'
+import { Button, IconButton } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { deferred } from '@/components/ui/deferred'
+import { Divider, Row, Stack } from '@/components/ui/layout'
+import { ProgressBar } from '@/components/ui/progress-bar'
+import { Text } from '@/components/ui/text'
+import { useAccess } from '@/hooks/use-access'
+import { usePlanMenu } from '@/hooks/use-plan-menu'
+import { useStartSession } from '@/hooks/use-start-session'
+import { choose } from '@/stores/dialog-store'
+
+import { NextSession } from './next-session'
+
+import type { ActivePlan, PlanSession } from '@workout-plan/core/plan/schema'
+import type { ReactElement } from 'react'
+
+const FreeAlternative = deferred(async () => (await import('@/components/finder/free-alternative')).FreeAlternative)
+
+function chooseSession(active: ActivePlan): Promise<string | undefined> {
+  return choose({
+    title: `Sessions of week ${active.week}`,
+    options: active.snapshot.sessions.map(({ id, name, kind }) => active.doneSessionIds.includes(id)
+      ? { value: id, label: name, icon: 'checkmark-circle', hint: 'Done this week' }
+      : { value: id, label: name, icon: SESSION_ICONS[kind] }),
+  })
+}
+
+interface ActivePlanCardProps {
+  active: ActivePlan
+  next: PlanSession
+  /** When the next session is suggested, in words. */
+  due?: string
+}
+
+/** Give it a key that changes with the plan's progress, so that a choice of session lasts for one workout. */
+export function ActivePlanCard({ active, next, due }: ActivePlanCardProps): ReactElement {
+  const { allows } = useAccess()
+  const start = useStartSession()
+  const openMenu = usePlanMenu(active)
+  const [chosenId, setChosenId] = useState<string>()
+  const sessions = sessionsThisWeek(active)
+  const session = sessions.find(({ id }) => id === chosenId) ?? next
+  const { done, total, place } = progressOf(active)
+  const phase = currentPhase(active)
+  const locked = active.source === 'catalogue' && !allows({ to: 'useExpertPlan', plan: active.snapshot })
+  return (
+    <>
+      <Card testID="active-plan">
+        <Row align="flex-start">
+          <Stack gap="none" grow>
+            <Text role="heading" aria-level={2} variant="large" weight="bold">{planName(active.snapshot)}</Text>
+            <Text variant="small" color="secondary" tabular>{place}</Text>
+          </Stack>
+          <IconButton
+            label="Plan options"
+            icon="ellipsis-horizontal"
+            onPress={() => openMenu(session)}
+            style={{ marginRight: -8 }}
+          />
+        </Row>
+        <ProgressBar label="Sessions done" value={done} max={total} />
+        {phase && (
+          <Text variant="small" color="secondary">
+            <Text variant="small" weight="medium">{phase.note ? `${phase.label}. ` : phase.label}</Text>
+            {phase.note}
+          </Text>
+        )}
+        <Divider />
+        <NextSession
+          session={session}
+          caption={session.id === next.id ? ['Next session', due].filter(Boolean).join(' · ') : 'Your choice'}
+          onChange={sessions.length > 1
+            ? () => void chooseSession(active).then(id => setChosenId(id ?? chosenId))
+            : undefined}
+        />
+        {locked && <Text variant="small" color="warning">This plan needs Premium. Your progress is kept.</Text>}
+        <Button
+          label="Start"
+          aria-label={`Start ${session.name}`}
+          icon={locked ? 'lock-closed' : 'play'}
+          onPress={() => start(active, session)}
+        />
+      </Card>
+      {locked && <FreeAlternative to={active.snapshot} />}
+    </>
+  )
+}
