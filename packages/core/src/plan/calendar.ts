@@ -40,7 +40,7 @@ export function suggestedDates(active: ActivePlan, today: string, lastTrained?: 
   const laterWeeks = active.source === 'own' ? WEEKDAYS.length : active.snapshot.weeks - active.week
   const toCome = [
     ...indexes.filter(index => !active.doneSessionIds.includes(sessions[index]?.id ?? '')),
-    ...Array.from({ length: laterWeeks }).fill(indexes).flat(),
+    ...Array.from({ length: laterWeeks }).flatMap(() => indexes),
   ]
   const hasBegun = active.week > 1 || active.doneSessionIds.length > 0
   const dates: string[] = []
