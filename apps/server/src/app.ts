@@ -14,6 +14,7 @@ import { tokenRoutes } from './modules/auth/token-routes'
 import { backupRoutes } from './modules/backup/routes'
 import { contentRoutes } from './modules/content/routes'
 import { mediaRoutes } from './modules/media/routes'
+import { publishingRoutes } from './modules/publishing/routes'
 import { webRoutes } from './modules/web/routes'
 
 import type { FastifyInstance } from 'fastify'
@@ -27,6 +28,7 @@ const MODULES = [
   accountRoutes,
   contentRoutes,
   backupRoutes,
+  publishingRoutes,
   mediaRoutes,
   webRoutes,
 ]

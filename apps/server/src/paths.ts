@@ -6,5 +6,5 @@ function shipped(path: string): string {
 }
 
 export const MIGRATIONS_DIR = shipped('apps/server/migrations')
-export const BUNDLED_MEDIA_DIR = shipped('packages/content/media')
+export const BUNDLED_CONTENT_DIR = shipped('packages/content')
 export const BUNDLED_WEB_DIR = shipped('apps/mobile/dist')

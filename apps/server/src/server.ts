@@ -1,11 +1,15 @@
 import { buildApp } from './app'
 import { openDatabase } from './db/open'
+import { localUrl } from './http/origin'
 import { installBundle, loadBundle } from './modules/content/bundled'
+import { sweep } from './sweep'
 
 import type { AddressInfo } from 'node:net'
 import type { FastifyInstance } from 'fastify'
 import type { Context } from './context'
 import type { Settings } from './settings'
+
+const SWEEP_EVERY_MS = 60 * 60_000
 
 export interface ServerOptions {
   settings: Settings
@@ -20,12 +24,6 @@ export interface RunningServer {
   close: () => Promise<void>
 }
 
-/** Where this machine reaches a backend with these settings. */
-export function localUrl({ host, port }: Pick<Settings, 'host' | 'port'>): string {
-  const reachable = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host
-  return `http://${reachable.includes(':') ? `[${reachable}]` : reachable}:${port}`
-}
-
 /** Migrates, installs the bundled content and listens. */
 export async function startServer({ settings, now = Date.now, extend }: ServerOptions): Promise<RunningServer> {
   const database = await openDatabase(settings)
@@ -35,10 +33,12 @@ export async function startServer({ settings, now = Date.now, extend }: ServerOp
     const app = await buildApp(context)
     await extend?.(app, context)
     await app.listen({ port: settings.port, host: settings.host })
+    const sweeper = setInterval(() => void sweep(context).catch(error => app.log.error(error)), SWEEP_EVERY_MS)
     return {
       url: localUrl({ host: settings.host, port: (app.server.address() as AddressInfo).port }),
       context,
       close: async () => {
+        clearInterval(sweeper)
         await app.close()
         await database.close()
       },

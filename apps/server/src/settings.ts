@@ -1,9 +1,9 @@
 import { resolve } from 'node:path'
 
+import { describeIssue } from '@workout-plan/content/publishing/problems'
 import { z } from 'zod'
 
 import { BUNDLED_WEB_DIR } from './paths'
-import { describeIssue } from './refusal'
 
 const PORT_MESSAGE = 'Use a number from 0 to 65535'
 

@@ -1,7 +1,6 @@
-import { startServer } from '../server'
-import { readSettings } from '../settings'
+import { runCommand } from './commands'
 
-const server = await startServer({ settings: readSettings(process.env) })
-console.log(`Workout Plan is running at ${server.url}`)
-for (const signal of ['SIGINT', 'SIGTERM'])
-  process.once(signal, () => void server.close())
+await runCommand(process.argv.slice(2), process.env).catch((error: Error) => {
+  console.error(error.cause instanceof Error ? error.cause.message : error.message)
+  process.exitCode = 1
+})

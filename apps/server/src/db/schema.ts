@@ -1,6 +1,7 @@
 import { bigint, boolean, customType, index, integer, json, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core'
 
 import type { Buffer } from 'node:buffer'
+import type { ContentKind, Fields } from '@workout-plan/content/publishing/publication'
 import type { Profile } from '@workout-plan/core/account/schema'
 import type { BackupMeta } from '@workout-plan/core/api/schema'
 
@@ -72,9 +73,6 @@ export const backups = pgTable('backups', {
   counts: json().$type<NonNullable<BackupMeta['counts']>>().notNull(),
   gzipped: bytes().notNull(),
 }, table => [primaryKey({ columns: [table.accountId, table.revision] })])
-
-export type ContentKind = 'exercise' | 'plan' | 'article'
-export type Fields = Record<string, unknown>
 
 /** What a release ships and what an editor publishes are kept apart, so that neither overwrites the other. */
 export const content = pgTable('content', {

@@ -1,7 +1,8 @@
+import { describeIssue } from '@workout-plan/content/publishing/problems'
 import { DrizzleQueryError } from 'drizzle-orm'
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod'
 
-import { describeIssue, Refusal } from '../refusal'
+import { Refusal } from '../refusal'
 
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 

@@ -10,6 +10,9 @@ export const BACKUP_TOO_LARGE = `The backup is larger than the limit of ${MAX_BA
 
 const newerFormatSchema = z.object({ format: z.int().gt(BACKUP_FORMAT) })
 
+// Listing every fault of a large file of nonsense would exhaust the memory.
+const FIRST_FAULT: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarly: true }
+
 function damaged(cause: string): BackupReading {
   return { ok: false, message: `The backup is damaged (${cause})` }
 }
@@ -27,7 +30,7 @@ export function readBackup(text: string): BackupReading {
   }
   if (newerFormatSchema.safeParse(json).success)
     return { ok: false, message: 'The backup was made by a newer version. Update the app to restore it' }
-  const { data, error } = backupSchema.safeParse(json)
+  const { data, error } = backupSchema.safeParse(json, FIRST_FAULT)
   if (data)
     return { ok: true, backup: data }
   const [issue] = error.issues

@@ -9,6 +9,7 @@ import { emailField, hashPassword, newPasswordField } from './credentials'
 import { requireCredential } from './guards'
 import { fieldMarkup, sendErrorPage, sendPage } from './pages/layout'
 import { NEW_PASSWORD } from './pages/sign-in-page'
+import { resetLinkSchema } from './reset-link'
 import { newSecret, sha256 } from './secrets'
 
 import type { SQL } from 'drizzle-orm'
@@ -17,8 +18,6 @@ import type { Page } from './pages/layout'
 
 const LINK_MS = 24 * 60 * 60_000
 const linkSchema = z.object({ token: z.string().default('') })
-
-export const resetLinkSchema = z.object({ url: z.string(), expiresAt: z.iso.datetime() })
 
 function deadLink(): Refusal {
   return new Refusal(410, 'link_expired', 'This link has expired or has been used. Ask for a new one.')

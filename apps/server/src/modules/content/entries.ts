@@ -7,12 +7,17 @@ import { content } from '../../db/schema'
 
 import type { Context } from '../../context'
 import type { Database } from '../../db/open'
-import type { ContentKind, Fields } from '../../db/schema'
+import type { ContentKind, Fields } from '@workout-plan/content/publishing/publication'
 
 const ROWS_PER_INSERT = 100
 
 export type Entry = typeof content.$inferSelect
 export type Sources = Pick<Entry, 'bundled' | 'edited' | 'withdrawn'>
+
+/** Without undefined fields, so that it compares equal to its stored self. */
+export function asStored(item: object): Fields {
+  return JSON.parse(JSON.stringify(item)) as Fields
+}
 
 /** Everything in the content table, as one transaction changes it. */
 export class ContentDraft {
@@ -46,15 +51,23 @@ export class ContentDraft {
       this.changed.set(key, after)
   }
 
+  discard(): void {
+    this.changed.clear()
+  }
+
   /** Works out what apps are given. Revision and version move only when that changes. */
   private resolve(sources: Sources & Pick<Entry, 'kind' | 'id'>, before?: Entry): Entry {
-    const listed = !sources.withdrawn && (sources.edited ?? sources.bundled) !== null
+    const listed = isListed(sources)
     const { version, retired: _retired, ...last } = before?.served ?? {}
     const { version: _own, retired: _flag, ...fields } = fieldsOf(sources, last)
     const isSame = isDeepStrictEqual(fields, last)
     const served = { ...fields, ...bookkeeping(sources.kind, listed, Number(version ?? 0) + Number(!isSame)) }
     return { ...sources, served, listed, revision: isSame && before?.listed === listed ? before.revision : this.revision }
   }
+}
+
+function isListed({ bundled, edited, withdrawn }: Sources): boolean {
+  return !withdrawn && (edited !== null || (bundled !== null && bundled.retired !== true))
 }
 
 /** Where a release has dropped its part, what was last served fills in. */

@@ -1,5 +1,5 @@
 import { catalogueReplySchema, newsReplySchema } from '@workout-plan/core/api/schema'
-import { and, desc, eq, gt, lte, ne, sql } from 'drizzle-orm'
+import { and, eq, gt, ne } from 'drizzle-orm'
 import { z } from 'zod'
 
 import { content } from '../../db/schema'
@@ -8,22 +8,25 @@ import { perAccount } from '../../http/request-limits'
 import { AS_MEMBER, requireAccount } from '../auth/guards'
 
 import type { CatalogueReply, NewsReply } from '@workout-plan/core/api/schema'
-import type { Context, Routes } from '../../context'
+import type { Routes } from '../../context'
 import type { Database } from '../../db/open'
-import type { Fields } from '../../db/schema'
+import type { Fields } from '@workout-plan/content/publishing/publication'
+import type { SQL } from 'drizzle-orm'
 import type { Compressed } from '../../http/compressed'
 
 const MAX_ARTICLES = 100
 const IN_CATALOGUE = ne(content.kind, 'article')
+const IN_NEWS = eq(content.kind, 'article')
 const sinceField = z.string().regex(/^\d{1,15}$/, 'Use the revision of an earlier reply').transform(Number)
 
 type Untyped<Reply> = Record<keyof Reply, unknown>
+type Builder = (db: Database, since: number, revision: number) => Promise<object>
 
 /** In ascending order. */
-async function revisionsInUse(db: Database): Promise<number[]> {
+async function revisionsInUse(db: Database, scope: SQL): Promise<number[]> {
   const rows = await db.selectDistinct({ revision: content.revision })
     .from(content)
-    .where(IN_CATALOGUE)
+    .where(scope)
     .orderBy(content.revision)
   return rows.map(row => row.revision)
 }
@@ -43,29 +46,27 @@ async function catalogueSince(db: Database, since: number, revision: number): Pr
   }
 }
 
-/** An article dated in the future waits for its day. */
-async function news({ db, now }: Context): Promise<Untyped<NewsReply>> {
-  const publishedAt = sql`(${content.served} ->> 'publishedAt')::timestamptz`
+async function news(db: Database): Promise<Untyped<NewsReply>> {
   const entries = await db.select({ served: content.served })
     .from(content)
-    .where(and(eq(content.kind, 'article'), content.listed, lte(publishedAt, new Date(now()).toISOString())))
-    .orderBy(desc(publishedAt), content.id)
-    .limit(MAX_ARTICLES)
-  return { articles: entries.map((entry): Fields => entry.served) }
+    .where(and(IN_NEWS, content.listed))
+    .orderBy(content.id)
+  const dateOf = (article: Fields): number => Date.parse(String(article.publishedAt))
+  return { articles: entries.map(entry => entry.served).sort((a, b) => dateOf(b) - dateOf(a)).slice(0, MAX_ARTICLES) }
 }
 
 /** Each reply is built and compressed once a revision, however many apps ask at the same time. */
-function catalogueCache(db: Database): (since: number) => Promise<Compressed> {
+function replyCache(db: Database, scope: SQL, build: Builder): (since: number) => Promise<Compressed> {
   let cache = { revision: 0, replies: new Map<number, Promise<Compressed>>() }
   return async (since) => {
-    const revisions = await revisionsInUse(db)
+    const revisions = await revisionsInUse(db, scope)
     const revision = revisions.at(-1) ?? 0
     if (cache.revision !== revision)
       cache = { revision, replies: new Map() }
     const { replies } = cache
-    // A revision from before the oldest or after the newest gets the whole catalogue.
+    // A revision from before the oldest or after the newest gets everything.
     const base = since > revision ? 0 : revisions.findLast(known => known <= since) ?? 0
-    const reply = replies.get(base) ?? catalogueSince(db, base, revision).then(compressJson)
+    const reply = replies.get(base) ?? build(db, base, revision).then(compressJson)
     replies.set(base, reply)
     return reply.catch((error: unknown) => {
       replies.delete(base)
@@ -75,7 +76,8 @@ function catalogueCache(db: Database): (since: number) => Promise<Compressed> {
 }
 
 export const contentRoutes: Routes = async (app, context) => {
-  const catalogue = catalogueCache(context.db)
+  const catalogue = replyCache(context.db, IN_CATALOGUE, catalogueSince)
+  const articles = replyCache(context.db, IN_NEWS, news)
   const config = { rateLimit: perAccount(60, context.settings) }
   app.addHook('onRequest', requireAccount(context))
 
@@ -92,5 +94,5 @@ export const contentRoutes: Routes = async (app, context) => {
   app.get('/news', {
     config,
     schema: { summary: `The newest ${MAX_ARTICLES} articles`, security: AS_MEMBER, response: { 200: newsReplySchema } },
-  }, async (_request, reply) => sendCompressed(reply, await compressJson(await news(context))))
+  }, async (_request, reply) => sendCompressed(reply, await articles(0)))
 }

@@ -1,19 +1,12 @@
 import { existsSync } from 'node:fs'
-import { basename, join } from 'node:path'
+import { join } from 'node:path'
 
 import fastifyStatic from '@fastify/static'
 
+import { setCaching } from '../../http/caching'
 import { Refusal } from '../../refusal'
 
-import type { FastifyReply } from 'fastify'
 import type { Routes } from '../../context'
-
-export const CACHE_FOREVER = 'public, max-age=31536000, immutable'
-
-/** A file with a hash in its name never changes; any other is checked on each use. */
-export function setCaching(reply: FastifyReply, path: string): void {
-  reply.header('cache-control', /[.-][\da-f]{8,}[.@]/.test(basename(path)) ? CACHE_FOREVER : 'no-cache')
-}
 
 /** Serves the app's browser build, whose own router takes any address that is neither a file nor a call. */
 export const webRoutes: Routes = async (app, { settings: { webDir } }) => {

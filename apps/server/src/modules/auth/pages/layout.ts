@@ -18,9 +18,12 @@ for (const button of document.querySelectorAll('.reveal')) {
   }
 }`
 
-const LOGO = `<svg width="36" height="36" viewBox="0 0 36 36" aria-hidden="true">
-<rect width="36" height="36" rx="10" fill="#2563EB"/>
-<path d="M7 15v6M12 11v14M24 11v14M29 15v6M12 18h12" stroke="#FFF" stroke-width="3" stroke-linecap="round"/></svg>`
+const LOGO = `<svg width="40" height="40" viewBox="-70 -70 140 140" fill="none" stroke-linecap="round" aria-hidden="true">
+<rect x="-70" y="-70" width="140" height="140" rx="34" fill="#09090B"/>
+<circle r="44.5" stroke="#27272A" stroke-width="11"/>
+<path d="M0 -44.5A44.5 44.5 0 1 1 -44.5 0" stroke="#2563EB" stroke-width="11"/>
+<g stroke="#FFF" transform="rotate(-45)"><path d="M-14 0h28M-26.5 -6v12M26.5 -6v12" stroke-width="7"/>
+<path d="M-16 -11v22M16 -11v22" stroke-width="10"/></g></svg>`
 
 function allow(source: string): string {
   return `'sha256-${createHash('sha256').update(source).digest('base64')}'`
