@@ -17,8 +17,8 @@ import { mediaRoutes } from './modules/media/routes'
 import { publishingRoutes } from './modules/publishing/routes'
 import { webRoutes } from './modules/web/routes'
 
-import type { FastifyInstance } from 'fastify'
 import type { Context } from './context'
+import type { FastifyInstance } from 'fastify'
 
 const BEARER = { type: 'http', scheme: 'bearer' } as const
 const MODULES = [
@@ -40,8 +40,11 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     requestTimeout: 5 * 60_000,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: sendError,
-    // The query is left out of the log because a reset link's holds its token.
-    logger: { level: settings.logLevel, serializers: { req: ({ method, url }) => ({ method, url: url.split('?')[0] }) } },
+    logger: {
+      level: settings.logLevel,
+      // The query is left out because a reset link's holds its token.
+      serializers: { req: ({ method, url }) => ({ method, url: url.split('?')[0] }) },
+    },
   })
   app.setValidatorCompiler(validatorCompiler)
   app.setSerializerCompiler(serializerCompiler)

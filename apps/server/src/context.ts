@@ -1,7 +1,6 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
-
 import type { Database } from './db/open'
 import type { Settings } from './settings'
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
 
 export interface Context {
   db: Database

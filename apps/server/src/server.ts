@@ -4,10 +4,10 @@ import { localUrl } from './http/origin'
 import { installBundle, loadBundle } from './modules/content/bundled'
 import { sweep } from './sweep'
 
-import type { AddressInfo } from 'node:net'
-import type { FastifyInstance } from 'fastify'
 import type { Context } from './context'
 import type { Settings } from './settings'
+import type { FastifyInstance } from 'fastify'
+import type { AddressInfo } from 'node:net'
 
 const SWEEP_EVERY_MS = 60 * 60_000
 

@@ -34,7 +34,8 @@ export function backendClient({ settings, url }: Target, role: 'editor' | 'opera
   return async (method, path, content) => {
     const { type, body } = payload(content)
     const headers = { ...type, authorization: `Bearer ${token}` }
-    const response = await fetch(new URL(path, origin), { method, headers, body, signal: AbortSignal.timeout(TIMEOUT_MS) })
+    const signal = AbortSignal.timeout(TIMEOUT_MS)
+    const response = await fetch(new URL(path, origin), { method, headers, body, signal })
       .catch(() => {
         throw new Error(`The backend at ${origin} did not answer. Start it, or name another with --url.`)
       })

@@ -6,8 +6,8 @@ import { editableFile } from '@workout-plan/content/publishing/editable-file'
 import { CONTENT_KINDS, publicationReplySchema } from '@workout-plan/content/publishing/publication'
 import { readFolder } from '@workout-plan/content/publishing/read-folder'
 
-import type { ContentKind, Fields, PublicationReply } from '@workout-plan/content/publishing/publication'
 import type { Call } from './backend-client'
+import type { ContentKind, Fields, PublicationReply } from '@workout-plan/content/publishing/publication'
 
 interface Listing {
   kind: ContentKind

@@ -1,7 +1,7 @@
 import { MIGRATIONS_DIR } from '../paths'
 
-import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
 import type { Settings } from '../settings'
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
 
 /** A connection or a transaction on it. */
 export type Database = PgDatabase<PgQueryResultHKT>

@@ -1,9 +1,9 @@
 import { bigint, boolean, customType, index, integer, json, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core'
 
-import type { Buffer } from 'node:buffer'
 import type { ContentKind, Fields } from '@workout-plan/content/publishing/publication'
 import type { Profile } from '@workout-plan/core/account/schema'
 import type { BackupMeta } from '@workout-plan/core/api/schema'
+import type { Buffer } from 'node:buffer'
 
 const bytes = customType<{ data: Uint8Array, driverData: Buffer | Uint8Array }>({ dataType: () => 'bytea' })
 const ZONED = { withTimezone: true } as const

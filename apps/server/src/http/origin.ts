@@ -1,5 +1,5 @@
-import type { FastifyRequest } from 'fastify'
 import type { Settings } from '../settings'
+import type { FastifyRequest } from 'fastify'
 
 /** The address under which people reach this backend. */
 export function publicOrigin(request: FastifyRequest, { publicUrl }: Settings): string {

@@ -1,7 +1,7 @@
 import { Refusal } from '../refusal'
 
-import type { RateLimitOptions } from '@fastify/rate-limit'
 import type { Settings } from '../settings'
+import type { RateLimitOptions } from '@fastify/rate-limit'
 
 export function tooManyRequests(waitMs: number): Refusal {
   const minutes = Math.max(1, Math.ceil(waitMs / 60_000))

@@ -6,10 +6,11 @@ import { z } from 'zod'
 import { completeExercise, completePlan, tidyChoices } from './complete-fields'
 import { isFields } from './publication'
 
+import type { Fields, PublicationItem } from './publication'
+import type { ExerciseLibrary } from '@workout-plan/core/exercise/library'
 import type { Exercise } from '@workout-plan/core/exercise/schema'
 import type { NewsArticle } from '@workout-plan/core/news/schema'
 import type { ExpertPlan } from '@workout-plan/core/plan/schema'
-import type { Fields, PublicationItem } from './publication'
 
 interface Fault {
   path: PropertyKey[]
@@ -45,7 +46,9 @@ function unknownFields(schema: z.core.$ZodType, value: unknown, path: PropertyKe
 }
 
 function parseStrictly<Output>(schema: z.ZodType<Output>, fields: Fields): Output {
-  const { data, error } = schema.safeParse(fields, { error: ({ input }) => input === undefined ? 'Missing' : undefined })
+  const { data, error } = schema.safeParse(fields, {
+    error: ({ input }) => input === undefined ? 'Missing' : undefined,
+  })
   refuse([...unknownFields(schema, fields), ...error?.issues ?? []])
   return data as Output
 }
@@ -58,7 +61,7 @@ function merged({ id, fields }: PublicationItem, current: Fields = {}): Fields {
   return { ...kept, ...tidyChoices(fields) as Fields, id }
 }
 
-function planFaults(plan: ExpertPlan, library: ReadonlyMap<string, Exercise>): Fault[] {
+function planFaults(plan: ExpertPlan, library: ExerciseLibrary): Fault[] {
   const faults: Fault[] = []
   const ids = new Set<string>()
   const claim = (id: string, path: PropertyKey[]): void => {
@@ -72,8 +75,10 @@ function planFaults(plan: ExpertPlan, library: ReadonlyMap<string, Exercise>): F
       const path = ['sessions', sessionIndex, 'items', itemIndex]
       const exercise = library.get(exerciseId)
       claim(id, path)
-      if (!exercise || exercise.retired)
-        faults.push({ path: [...path, 'exerciseId'], message: `“${exerciseId}” is ${exercise ? 'withdrawn' : 'unknown'}` })
+      if (!exercise || exercise.retired) {
+        const message = `“${exerciseId}” is ${exercise ? 'withdrawn' : 'unknown'}`
+        faults.push({ path: [...path, 'exerciseId'], message })
+      }
     })
   })
   plan.phases.forEach(({ fromWeek }, index) => {
@@ -85,7 +90,7 @@ function planFaults(plan: ExpertPlan, library: ReadonlyMap<string, Exercise>): F
   return faults
 }
 
-export function checkPlan(item: PublicationItem, current: Fields | undefined, library: ReadonlyMap<string, Exercise>): ExpertPlan {
+export function checkPlan(item: PublicationItem, current: Fields | undefined, library: ExerciseLibrary): ExpertPlan {
   const { daysPerWeek: _days, ...kept } = current ?? {}
   const plan = parseStrictly(expertPlanSchema, completePlan(merged(item, kept)))
   refuse(planFaults(plan, library))
@@ -94,7 +99,7 @@ export function checkPlan(item: PublicationItem, current: Fields | undefined, li
 
 export function checkExercise(item: PublicationItem, current?: Fields): Exercise {
   if (!current && Object.keys(item.fields).every(name => name.endsWith('Url')))
-    throw new Error(`No exercise has the id “${item.id}”. Rename the file, or describe a new exercise in ${item.id}.yaml`)
+    throw new Error(`No exercise has the id “${item.id}”. Rename the file, or add ${item.id}.yaml for a new one`)
   return parseStrictly(publishedExerciseSchema, completeExercise(merged(item, current)))
 }
 

@@ -1,3 +1,4 @@
+import { YAMLParseError } from 'yaml'
 import { z } from 'zod'
 
 const MAX_SHOWN = 50
@@ -5,6 +6,16 @@ const MAX_SHOWN = 50
 /** As in `sessions[0].items[2].sets: Sets must be 1–20`. */
 export function describeIssue({ path, message }: { path: readonly PropertyKey[], message: string }): string {
   return path.length === 0 ? message : `${z.core.toDotPath(path)}: ${message}`
+}
+
+function messagesOf(cause: unknown): string[] {
+  if (cause instanceof z.ZodError)
+    return cause.issues.map(describeIssue)
+  if (cause instanceof YAMLParseError) {
+    const hint = cause.code === 'BLOCK_AS_IMPLICIT_KEY' ? '. Check the indent, and put text with a colon in quotes' : ''
+    return [cause.message.replace(/:\n.*/s, '') + hint]
+  }
+  return [cause instanceof Error ? cause.message : String(cause)]
 }
 
 /** Collects every fault with its file, so that an editor can mend them all in one go. */
@@ -16,10 +27,7 @@ export class Problems {
   }
 
   add(file: string, cause: unknown): void {
-    const messages = cause instanceof z.ZodError
-      ? cause.issues.map(describeIssue)
-      : [cause instanceof Error ? cause.message.split(':\n')[0] : String(cause)]
-    for (const message of messages)
+    for (const message of messagesOf(cause))
       this.lines.push(`${file}: ${message}`)
   }
 

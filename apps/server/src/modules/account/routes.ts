@@ -10,9 +10,9 @@ import { AS_MEMBER, bearerToken, notSignedIn, requireAccount } from '../auth/gua
 import { sha256 } from '../auth/secrets'
 import { accountIdOf, SIGN_IN_MS } from '../auth/sign-ins'
 
+import type { Context, Routes } from '../../context'
 import type { Profile } from '@workout-plan/core/account/schema'
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
-import type { Context, Routes } from '../../context'
 
 type Account = typeof accounts.$inferSelect
 
@@ -78,7 +78,12 @@ export const accountRoutes: Routes = async (app, context) => {
 
   app.patch('/profile', {
     ...member,
-    schema: { summary: 'Change the profile', security: AS_MEMBER, body: changeSchema, response: { 200: profileSchema } },
+    schema: {
+      summary: 'Change the profile',
+      security: AS_MEMBER,
+      body: changeSchema,
+      response: { 200: profileSchema },
+    },
   }, async ({ accountId, body }) => profileOf(await update(context, accountId, { unit: accounts.unit, ...body })))
 
   app.delete('/account', {

@@ -9,10 +9,10 @@ import { issueCode } from './oauth-server'
 import { sendErrorPage, sendPage } from './pages/layout'
 import { signInPage } from './pages/sign-in-page'
 
-import type { FastifyRequest } from 'fastify'
 import type { Context, Routes } from '../../context'
 import type { Settings } from '../../settings'
 import type { FormErrors, SignInForm } from './pages/sign-in-page'
+import type { FastifyRequest } from 'fastify'
 
 const PKCE_MESSAGE = 'PKCE with S256 is required'
 
@@ -52,12 +52,14 @@ async function submit(context: Context, request: FastifyRequest, { registering }
     return { statusCode: 400, errors: { email: email?.[0], password: password?.[0] } }
   }
   try {
-    return { accountId: await (registering ? register : checkPassword)(context, { ...typed.data, address: request.ip }) }
+    const credentials = { ...typed.data, address: request.ip }
+    return { accountId: await (registering ? register : checkPassword)(context, credentials) }
   }
   catch (error) {
     if (!(error instanceof Refusal))
       throw error
-    return { statusCode: error.statusCode, errors: { [error.code === 'email_taken' ? 'email' : 'form']: error.message } }
+    const place = error.code === 'email_taken' ? 'email' : 'form'
+    return { statusCode: error.statusCode, errors: { [place]: error.message } }
   }
 }
 

@@ -2,8 +2,8 @@ import { Refusal } from '../../refusal'
 import { sha256 } from './secrets'
 import { accountIdOf } from './sign-ins'
 
-import type { FastifyRequest } from 'fastify'
 import type { Context } from '../../context'
+import type { FastifyRequest } from 'fastify'
 
 declare module 'fastify' {
   interface FastifyRequest {

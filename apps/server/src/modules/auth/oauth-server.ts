@@ -27,7 +27,8 @@ export interface CodeRequest {
 
 export async function issueCode({ db, now }: Context, request: CodeRequest): Promise<string> {
   const code = newSecret()
-  await db.insert(authorizationCodes).values({ ...request, codeHash: sha256(code), expiresAt: new Date(now() + CODE_MS) })
+  await db.insert(authorizationCodes)
+    .values({ ...request, codeHash: sha256(code), expiresAt: new Date(now() + CODE_MS) })
   return code
 }
 
@@ -73,7 +74,8 @@ function tokenModel(context: Context): TokenModel {
 /** Runs the token endpoint. The app is a public client: PKCE stands in for a secret. */
 export function createOAuthServer(context: Context): OAuth2Server {
   return new OAuth2Server({
-    model: tokenModel(context) as OAuth2Server.AuthorizationCodeModel,
+    // The library's type also asks for the methods of endpoints that are not used here.
+    model: tokenModel(context) as TokenModel & OAuth2Server.ExtensionModel,
     accessTokenLifetime: ACCESS_TOKEN_SEC,
     requireClientAuthentication: { authorization_code: false, refresh_token: false },
   })

@@ -12,9 +12,9 @@ import { NEW_PASSWORD } from './pages/sign-in-page'
 import { resetLinkSchema } from './reset-link'
 import { newSecret, sha256 } from './secrets'
 
-import type { SQL } from 'drizzle-orm'
 import type { Context, Routes } from '../../context'
 import type { Page } from './pages/layout'
+import type { SQL } from 'drizzle-orm'
 
 const LINK_MS = 24 * 60 * 60_000
 const linkSchema = z.object({ token: z.string().default('') })
@@ -82,7 +82,8 @@ export const resetRoutes: Routes = async (app, context) => {
     await db.insert(passwordResets)
       .values({ accountId: account.id, ...link })
       .onConflictDoUpdate({ target: passwordResets.accountId, set: link })
-    return { url: `${publicOrigin(request, settings)}/auth/reset?token=${token}`, expiresAt: link.expiresAt.toISOString() }
+    const url = `${publicOrigin(request, settings)}/auth/reset?token=${token}`
+    return { url, expiresAt: link.expiresAt.toISOString() }
   })
 
   app.get('/auth/reset', {

@@ -2,8 +2,8 @@ import { readBackup } from '@workout-plan/core/backup/read'
 
 import { Refusal } from '../../refusal'
 
-import type { Buffer } from 'node:buffer'
 import type { BackupMeta } from '@workout-plan/core/api/schema'
+import type { Buffer } from 'node:buffer'
 
 // A backup nests 8 deep, and one at the size limit has about 300,000 objects and lists.
 const MAX_DEPTH = 32

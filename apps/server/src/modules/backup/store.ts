@@ -7,15 +7,16 @@ import { notSignedIn } from '../auth/guards'
 import { sha256 } from '../auth/secrets'
 import { inspectBackup } from './inspect'
 
-import type { Buffer } from 'node:buffer'
-import type { BackupMeta } from '@workout-plan/core/api/schema'
 import type { Context } from '../../context'
 import type { Database } from '../../db/open'
+import type { BackupMeta } from '@workout-plan/core/api/schema'
+import type { Buffer } from 'node:buffer'
 
 const KEPT_GENERATIONS = 2
 const { gzipped: _file, ...SUMMARY } = getTableColumns(backups)
 
-type Summary = Omit<typeof backups.$inferSelect, 'gzipped'>
+type StoredBackup = typeof backups.$inferSelect
+type Summary = Omit<StoredBackup, 'gzipped'>
 
 export interface Upload {
   accountId: string
@@ -43,7 +44,7 @@ export async function backupMeta(db: Database, accountId: string): Promise<Backu
 }
 
 /** The newest backup, or the given one of the kept generations. */
-export async function loadBackup(db: Database, accountId: string, revision?: number): Promise<typeof backups.$inferSelect> {
+export async function loadBackup(db: Database, accountId: string, revision?: number): Promise<StoredBackup> {
   const [backup] = await db.select()
     .from(backups)
     .where(and(eq(backups.accountId, accountId), revision === undefined ? undefined : eq(backups.revision, revision)))
@@ -59,7 +60,10 @@ export async function storeBackup({ db, now }: Context, { accountId, revision, f
   const gzipped = await toGzip(file)
   return db.transaction(async (tx) => {
     // The lock on the account makes two devices' uploads take turns.
-    const owners = await tx.select({ id: accounts.id }).from(accounts).where(eq(accounts.id, accountId)).for('no key update')
+    const owners = await tx.select({ id: accounts.id })
+      .from(accounts)
+      .where(eq(accounts.id, accountId))
+      .for('no key update')
     if (owners.length === 0)
       throw notSignedIn()
     const stored = await latest(tx, accountId)

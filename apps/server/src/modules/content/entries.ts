@@ -32,7 +32,7 @@ export class ContentDraft {
     return [...this.changed.values()]
   }
 
-  find(kind: ContentKind, id: string): Entry | undefined {
+  get(kind: ContentKind, id: string): Entry | undefined {
     return this.changed.get(`${kind}/${id}`) ?? this.stored.get(`${kind}/${id}`)
   }
 
@@ -43,7 +43,7 @@ export class ContentDraft {
   set(kind: ContentKind, id: string, change: Partial<Sources>): void {
     const key = `${kind}/${id}`
     const before = this.stored.get(key)
-    const { bundled = null, edited = null, withdrawn = false } = { ...this.find(kind, id), ...change }
+    const { bundled = null, edited = null, withdrawn = false } = { ...this.get(kind, id), ...change }
     const after = this.resolve({ kind, id, bundled, edited, withdrawn }, before)
     if (isDeepStrictEqual(after, before))
       this.changed.delete(key)
@@ -62,7 +62,8 @@ export class ContentDraft {
     const { version: _own, retired: _flag, ...fields } = fieldsOf(sources, last)
     const isSame = isDeepStrictEqual(fields, last)
     const served = { ...fields, ...bookkeeping(sources.kind, listed, Number(version ?? 0) + Number(!isSame)) }
-    return { ...sources, served, listed, revision: isSame && before?.listed === listed ? before.revision : this.revision }
+    const revision = isSame && before?.listed === listed ? before.revision : this.revision
+    return { ...sources, served, listed, revision }
   }
 }
 

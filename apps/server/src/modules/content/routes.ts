@@ -7,12 +7,12 @@ import { compressJson, sendCompressed } from '../../http/compressed'
 import { perAccount } from '../../http/request-limits'
 import { AS_MEMBER, requireAccount } from '../auth/guards'
 
-import type { CatalogueReply, NewsReply } from '@workout-plan/core/api/schema'
 import type { Routes } from '../../context'
 import type { Database } from '../../db/open'
-import type { Fields } from '@workout-plan/content/publishing/publication'
-import type { SQL } from 'drizzle-orm'
 import type { Compressed } from '../../http/compressed'
+import type { Fields } from '@workout-plan/content/publishing/publication'
+import type { CatalogueReply, NewsReply } from '@workout-plan/core/api/schema'
+import type { SQL } from 'drizzle-orm'
 
 const MAX_ARTICLES = 100
 const IN_CATALOGUE = ne(content.kind, 'article')
@@ -32,7 +32,8 @@ async function revisionsInUse(db: Database, scope: SQL): Promise<number[]> {
 }
 
 async function catalogueSince(db: Database, since: number, revision: number): Promise<Untyped<CatalogueReply>> {
-  const entries = await db.select({ kind: content.kind, id: content.id, listed: content.listed, served: content.served })
+  const entries = await db
+    .select({ kind: content.kind, id: content.id, listed: content.listed, served: content.served })
     .from(content)
     .where(and(IN_CATALOGUE, gt(content.revision, since)))
     .orderBy(content.id)

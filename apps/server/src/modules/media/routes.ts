@@ -12,9 +12,9 @@ import { BUNDLED_CONTENT_DIR } from '../../paths'
 import { Refusal } from '../../refusal'
 import { mediaSize, readMedia } from './store'
 
+import type { Routes } from '../../context'
 import type { MediaFormat } from '@workout-plan/content/publishing/media-file'
 import type { FastifyReply } from 'fastify'
-import type { Routes } from '../../context'
 
 const UNSATISFIABLE = -1
 

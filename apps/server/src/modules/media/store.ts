@@ -3,10 +3,10 @@ import { and, eq, inArray, lt, notInArray } from 'drizzle-orm'
 
 import { mediaChunks, mediaFiles } from '../../db/schema'
 
-import type { Buffer } from 'node:buffer'
 import type { Context } from '../../context'
 import type { Database } from '../../db/open'
 import type { ContentDraft } from '../content/entries'
+import type { Buffer } from 'node:buffer'
 
 const CHUNK_BYTES = 256 * 1024
 const UNUSED_UPLOAD_MS = 7 * 24 * 60 * 60_000

@@ -2,22 +2,23 @@ import { isDeepStrictEqual } from 'node:util'
 
 import { checkArticle, checkExercise, checkPlan } from '@workout-plan/content/publishing/check-item'
 import { Problems } from '@workout-plan/content/publishing/problems'
-import { reviewCataloguePlan } from '@workout-plan/core/coaching/review'
+import { reviewCataloguePlan } from '@workout-plan/core/coaching/catalogue-review'
 
 import { Refusal } from '../../refusal'
 import { asStored, changeContent } from '../content/entries'
 import { missingMedia } from '../media/store'
 
-import type { Fields, Publication, PublicationItem, PublicationReply } from '@workout-plan/content/publishing/publication'
-import type { Exercise } from '@workout-plan/core/exercise/schema'
 import type { Context } from '../../context'
 import type { ContentDraft, Entry } from '../content/entries'
+import type { Fields, Publication, PublicationItem, PublicationReply } from '@workout-plan/content/publishing/publication'
+import type { Exercise } from '@workout-plan/core/exercise/schema'
 
 type Change = PublicationReply['changes'][number]
 
 /** An editor who only replaces a video still gets a later release's corrections to the cues. */
 function differences(fields: Fields, bundled: Fields | null = null): Fields {
-  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => !isDeepStrictEqual(value, bundled?.[name])))
+  const changed = Object.entries(fields).filter(([name, value]) => !isDeepStrictEqual(value, bundled?.[name]))
+  return Object.fromEntries(changed)
 }
 
 function outcomeOf(before: Entry | undefined, after: Entry | undefined): Change['outcome'] {
@@ -55,7 +56,7 @@ class Publisher {
 
   private edit({ kind, id, file }: PublicationItem, check: (entry?: Entry) => Fields): void {
     try {
-      this.record({ kind, id }, { edited: check(this.draft.find(kind, id)), withdrawn: false })
+      this.record({ kind, id }, { edited: check(this.draft.get(kind, id)), withdrawn: false })
     }
     catch (error) {
       this.problems.add(file, error)
@@ -66,16 +67,16 @@ class Publisher {
     const clash = items.find(item => item.kind === kind && item.id === id)
     if (clash)
       this.problems.add(file, `${kind}s: “${id}” is also published by ${clash.file}; remove one of the two`)
-    else if (this.draft.find(kind, id))
+    else if (this.draft.get(kind, id))
       this.record({ kind, id }, { withdrawn: true })
     else
       this.problems.add(file, `${kind}s: “${id}” is unknown`)
   }
 
   private record({ kind, id }: Pick<Entry, 'kind' | 'id'>, change: Partial<Entry>): void {
-    const before = this.draft.find(kind, id)
+    const before = this.draft.get(kind, id)
     this.draft.set(kind, id, change)
-    this.changes.push({ kind, id, outcome: outcomeOf(before, this.draft.find(kind, id)) })
+    this.changes.push({ kind, id, outcome: outcomeOf(before, this.draft.get(kind, id)) })
   }
 }
 

@@ -28,7 +28,8 @@ function checkUpload(name: string, file: unknown): asserts file is Buffer {
 
 export const publishingRoutes: Routes = async (app, context) => {
   app.addHook('onRequest', requireCredential('EDITOR_TOKEN', context.settings.editorToken))
-  app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, file, done) => done(null, file))
+  app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, file, done) =>
+    done(null, file))
 
   app.post('/editor/publications', {
     bodyLimit: MAX_PUBLICATION_BYTES,

@@ -18,7 +18,8 @@ for (const button of document.querySelectorAll('.reveal')) {
   }
 }`
 
-const LOGO = `<svg width="40" height="40" viewBox="-70 -70 140 140" fill="none" stroke-linecap="round" aria-hidden="true">
+const LOGO = `<svg width="40" height="40" viewBox="-70 -70 140 140" fill="none"
+ stroke-linecap="round" aria-hidden="true">
 <rect x="-70" y="-70" width="140" height="140" rx="34" fill="#09090B"/>
 <circle r="44.5" stroke="#27272A" stroke-width="11"/>
 <path d="M0 -44.5A44.5 44.5 0 1 1 -44.5 0" stroke="#2563EB" stroke-width="11"/>

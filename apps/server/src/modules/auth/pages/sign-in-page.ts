@@ -39,7 +39,8 @@ const SIGN_IN = {
   question: 'New here?',
   other: 'Create an account',
   help: `<details><summary>Can’t sign in?</summary>
-<p>Ask whoever runs this service for a link to choose a new password. The workouts on your phone stay there.</p></details>`,
+<p>Ask whoever runs this service for a link to choose a new password. The workouts on your phone stay there.</p>
+</details>`,
 }
 
 export function signInPage({ registering, switchHref, email, errors = {} }: SignInForm): Page {
