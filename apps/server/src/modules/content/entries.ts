@@ -58,10 +58,11 @@ export class ContentDraft {
   /** Works out what apps are given. Revision and version move only when that changes. */
   private resolve(sources: Sources & Pick<Entry, 'kind' | 'id'>, before?: Entry): Entry {
     const listed = isListed(sources)
-    const { version, retired: _retired, ...last } = before?.served ?? {}
-    const { version: _own, retired: _flag, ...fields } = fieldsOf(sources, last)
+    const { version: lastVersion = 0, retired: _retired, ...last } = before?.served ?? {}
+    const { version: ownVersion = 1, retired: _flag, ...fields } = fieldsOf(sources, last)
     const isSame = isDeepStrictEqual(fields, last)
-    const served = { ...fields, ...bookkeeping(sources.kind, listed, Number(version ?? 0) + Number(!isSame)) }
+    const version = isSame ? Number(lastVersion) : Math.max(Number(lastVersion) + 1, Number(ownVersion))
+    const served = { ...fields, ...bookkeeping(sources.kind, listed, version) }
     const revision = isSame && before?.listed === listed ? before.revision : this.revision
     return { ...sources, served, listed, revision }
   }

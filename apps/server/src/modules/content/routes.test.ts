@@ -40,7 +40,7 @@ describe('the catalogue', () => {
 
   it('gives only what a new release changed, with a higher version', async () => {
     const { context, since, revision } = await startWithCatalogue()
-    const plans = [samplePlan('first', { weeks: 6 }), samplePlan('second'), samplePlan('third')]
+    const plans = [samplePlan('first', { weeks: 6 }), samplePlan('second'), samplePlan('third', { version: 4 })]
     await installBundle(context, sampleBundle({ plan: plans }))
     const delta = await since(revision)
     expect(delta).toEqual({ ...NOTHING, revision: revision + 1, plans: [{ ...plans[0], version: 2 }, plans[2]] })
