@@ -5,6 +5,7 @@ import { useStore } from 'zustand'
 import { deferred } from '@/components/ui/deferred'
 import { useTheme } from '@/hooks/use-theme'
 import { isOnboarded, profileStore } from '@/stores/profile-store'
+import { useWorkoutStore } from '@/stores/workout-store'
 
 import { LINKS } from './links'
 import { MainStack } from './main-stack'
@@ -13,6 +14,7 @@ import { Onboarding } from './screens'
 import type { ReactElement } from 'react'
 
 const BackgroundWork = deferred(async () => (await import('./background-work')).BackgroundWork)
+const TimerHost = deferred(async () => (await import('@/components/methods/timer-host')).TimerHost)
 
 const AFTER_ONBOARDING = { index: 1, routes: [{ name: 'Home' }, { name: 'Finder' }] }
 const HOME = { routes: [{ name: 'Home' }] }
@@ -22,6 +24,7 @@ export function SignedInApp({ startAtHome }: { startAtHome: boolean }): ReactEle
   const { colors, isDark } = useTheme()
   const onboarded = useStore(profileStore, ({ profile }) => profile !== null && isOnboarded(profile))
   const [beganWithOnboarding] = useState(!onboarded)
+  const isWorkingOut = useWorkoutStore(state => state.workout !== undefined)
   const usualStart = startAtHome ? HOME : undefined
   const base = isDark ? DarkTheme : DefaultTheme
   return (
@@ -39,6 +42,7 @@ export function SignedInApp({ startAtHome }: { startAtHome: boolean }): ReactEle
           )
         : <Onboarding />}
       <BackgroundWork />
+      {isWorkingOut && <TimerHost />}
     </>
   )
 }

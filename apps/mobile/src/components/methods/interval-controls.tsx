@@ -1,0 +1,72 @@
+import { ADJUST_SEC } from '@workout-plan/core/timer/controls'
+import { StyleSheet } from 'react-native'
+
+import { IconButton } from '@/components/ui/button'
+import { Row } from '@/components/ui/layout'
+import { Tappable } from '@/components/ui/tappable'
+import { Text } from '@/components/ui/text'
+import { RADIUS, TOUCH_SIZE } from '@/config/tokens'
+import { useTheme } from '@/hooks/use-theme'
+import { dispatchWorkout } from '@/stores/workout-store'
+
+import { useStageRoom } from './stage'
+
+import type { TimerControl } from '@workout-plan/core/timer/controls'
+import type { ReactElement } from 'react'
+
+const styles = StyleSheet.create({
+  adjust: {
+    position: 'absolute',
+    bottom: 0,
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+})
+
+function press(control: TimerControl): () => void {
+  return () => void dispatchWorkout({ type: 'control', control })
+}
+
+function stop(): void {
+  dispatchWorkout({ type: 'stopTimer' })
+}
+
+/** They sit in the corners that the dial leaves free. */
+export function AdjustButtons(): ReactElement {
+  const { colors } = useTheme()
+  const look = [styles.adjust, { backgroundColor: colors.input }]
+  return (
+    <>
+      <Tappable label={`Take off ${ADJUST_SEC} seconds`} style={[look, { left: 0 }]} onPress={press('shorten')}>
+        <Text weight="bold" maxScale={1}>{`−${ADJUST_SEC}`}</Text>
+      </Tappable>
+      <Tappable label={`Add ${ADJUST_SEC} seconds`} style={[look, { right: 0 }]} onPress={press('lengthen')}>
+        <Text weight="bold" maxScale={1}>{`+${ADJUST_SEC}`}</Text>
+      </Tappable>
+    </>
+  )
+}
+
+export function IntervalControls({ paused }: { paused: boolean }): ReactElement {
+  const roomy = useStageRoom() === 'roomy'
+  const outer = { size: roomy ? 52 : TOUCH_SIZE }
+  const inner = { size: roomy ? 64 : 52, variant: 'secondary' } as const
+  return (
+    <Row gap="none" justify="space-between">
+      <IconButton {...outer} icon="refresh" label="Restart this phase" onPress={press('restart')} />
+      <IconButton {...inner} icon="play-skip-back" label="Back one phase" onPress={press('back')} />
+      <IconButton
+        size={roomy ? 88 : 68}
+        variant="primary"
+        icon={paused ? 'play' : 'pause'}
+        label={paused ? 'Resume' : 'Pause'}
+        onPress={press(paused ? 'resume' : 'pause')}
+      />
+      <IconButton {...inner} icon="play-skip-forward" label="Skip this phase" onPress={press('skip')} />
+      <IconButton {...outer} icon="stop" label="Stop the timer" onPress={stop} />
+    </Row>
+  )
+}
