@@ -44,5 +44,5 @@ export async function setFilter(page: Page, filter: string, option: string) {
 export async function activateBestMatch(page: Page): Promise<string> {
   await planCards(page).first().click()
   await page.getByRole('button', { name: 'Activate' }).click()
-  return (await page.getByTestId('active-plan').getByRole('heading').textContent())!
+  return (await page.getByTestId('active-plan-name').textContent())!
 }

@@ -9,6 +9,9 @@ import { cataloguePlans, exercises, planSummaries } from './schema'
 
 import type { CatalogueReply } from '@workout-plan/core/api/schema'
 
+/** The first download comes during the onboarding, whose taps are handled between batches. */
+const SUMMARIES_PER_TURN = 20
+
 /** All or nothing, so a refresh that is cut short leaves the old catalogue whole. */
 export function storeCatalogue(reply: CatalogueReply): Promise<void> {
   return inTransaction(async (tx) => {
@@ -19,7 +22,10 @@ export function storeCatalogue(reply: CatalogueReply): Promise<void> {
     // A changed exercise can change the equipment or minutes of plans that did not change themselves.
     const affected = !reply.complete && reply.exercises.length > 0 ? await allRecords(tx, cataloguePlans) : reply.plans
     const library = buildLibrary(await allRecords(tx, exercises))
-    await putRecords(tx, planSummaries, affected.map(plan => summarisePlan(plan, library)))
+    for (let start = 0; start < affected.length; start += SUMMARIES_PER_TURN) {
+      const batch = affected.slice(start, start + SUMMARIES_PER_TURN)
+      await putRecords(tx, planSummaries, batch.map(plan => summarisePlan(plan, library)))
+    }
     await writeDocument(tx, 'catalogueRevision', reply.revision)
   })
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { markSessionDone, planName } from '@workout-plan/core/plan/active-plan'
 
 import { changeActivePlan } from '@/db/active-plan'
@@ -38,17 +37,11 @@ export function useRestartPlan(): (active: ActivePlan) => Promise<void> {
 
 /** Opens the menu of the active plan, whose card shows the given session. */
 export function usePlanMenu(active: ActivePlan): (session: PlanSession) => void {
-  const navigation = useNavigation()
   const restart = useRestartPlan()
-  const planId = active.snapshot.id
   return useWrite(['activePlan'], async (session: PlanSession) => {
-    const isOwn = active.source === 'own'
     const action = await choose<() => unknown>({
       title: planName(active.snapshot),
       options: [
-        isOwn
-          ? { label: 'Open plan', icon: 'create-outline', value: () => navigation.navigate('PlanEditor', { planId }) }
-          : { label: 'Open plan', icon: 'reader-outline', value: () => navigation.navigate('PlanDetail', { planId }) },
         { label: `Skip ${session.name}`, icon: 'play-skip-forward-outline', value: () => skip(session) },
         { label: 'Start again from week 1', icon: 'refresh-outline', value: () => restart(active) },
         { label: 'Stop following', icon: 'close-circle-outline', danger: true, value: () => stop(active) },

@@ -1,6 +1,7 @@
 import Fuse from 'fuse.js/basic'
 
 import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '../model/labels'
+import { wordsOf } from '../model/search-words'
 import { hasGearFor } from './library'
 
 import type { Equipment, Gear, Muscle } from '../model/vocabulary'
@@ -47,14 +48,6 @@ const SHORTEST_LOOSE_WORD = 3
 const LONGEST_QUERY = 80
 // Two swapped letters in a word of five count as two errors.
 const TYPO_SHARE = 0.4
-const SHORTHAND = new Map([['db', 'dumbbell'], ['bb', 'barbell'], ['kb', 'kettlebell'], ['bw', 'bodyweight']])
-
-/** Letter case, accents, punctuation and a plural "s" make no difference. */
-function wordsOf(text: string): string[] {
-  const plain = text.normalize('NFKD').toLowerCase().replace(/[\u0300-\u036F'’]/g, '')
-  const words = plain.split(/[\s,./:;()&+_–—-]+/).filter(Boolean)
-  return words.map(word => SHORTHAND.get(word) ?? word.replace(/(..[^s]|up)s$/, '$1'))
-}
 
 function toEntry(exercise: Exercise): Entry {
   const labels = [exercise.name, ...exercise.aliases].map((text, index) => {

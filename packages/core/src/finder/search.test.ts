@@ -37,7 +37,7 @@ describe('plan search', () => {
   })
 
   it('leaves the list alone until there is a word', () => {
-    expect(['', '  ', '(*'].map(search)).toEqual([undefined, undefined, undefined])
+    expect(['', '  ', '(?'].map(search)).toEqual([undefined, undefined, undefined])
   })
 
   it('puts a title before a mention', () => {

@@ -1,16 +1,17 @@
-import Fuse from 'fuse.js'
+import Fuse from 'fuse.js/basic'
 
 import { countOf, EQUIPMENT_LABELS, GOAL_LABELS, METHOD_LABELS } from '../model/labels'
+import { wordsOf } from '../model/search-words'
 import { FOCUS_LABELS, needsGym } from './wording'
 
 import type { ExerciseLibrary } from '../exercise/library'
 import type { Goal } from '../model/vocabulary'
 import type { PlanSummary } from './summary'
 
-export const MAX_QUERY_LENGTH = 80
+const MAX_QUERY_LENGTH = 80
 const MIN_FUZZY_LENGTH = 4
 const WEIGHTS = { title: 4, facts: 3, exercises: 2, description: 1 }
-const FILLER = /^(?:an?|and|at|for|in|my|of|only|the|to|with|(?:plan|program|programme|routine|workout)s?)$/
+const FILLER = /^(?:an?|and|at|for|in|my|of|only|the|to|with|plan|program|programme|routine|workout)$/
 
 const GOAL_WORDS: Record<Goal, string> = {
   lose_weight: 'fat loss burn slim',
@@ -23,14 +24,9 @@ const GOAL_WORDS: Record<Goal, string> = {
 export type PlanSearch = (query: string) => Map<string, number> | undefined
 
 /** "3 days" and "3-day" become one word, and so do "no equipment" and "no jumping". */
-function wordsOf(text: string): string[] {
-  return text.normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036F'’]/g, '')
-    .replace(/\b(\d)[\s-]*days?\b/g, '$1day')
-    .replace(/\bno[\s-]+(?=[a-z])/g, 'no')
-    .split(/[\s\p{P}+]+/u)
-    .filter(word => word !== '' && !FILLER.test(word))
+function termsOf(text: string): string[] {
+  return wordsOf(text.replace(/\b(\d)[\s-]*days?\b/gi, '$1day').replace(/\bno[\s-]+(?=[a-z])/gi, 'no'))
+    .filter(word => !FILLER.test(word))
 }
 
 function factsOf(plan: PlanSummary): string {
@@ -50,16 +46,16 @@ function factsOf(plan: PlanSummary): string {
 function indexWords(plans: readonly PlanSummary[], library: ExerciseLibrary): Map<string, Map<string, number>> {
   const index = new Map<string, Map<string, number>>()
   const exerciseWords = new Map([...library.values()]
-    .map(({ id, name, aliases }) => [id, wordsOf([name, ...aliases].join(' '))]))
+    .map(({ id, name, aliases }) => [id, termsOf([name, ...aliases].join(' '))]))
   const add = (planId: string, words: readonly string[], weight: number): void => {
     for (const word of words)
       index.set(word, (index.get(word) ?? new Map<string, number>()).set(planId, weight))
   }
   for (const plan of plans) {
-    add(plan.id, wordsOf(plan.description), WEIGHTS.description)
+    add(plan.id, termsOf(plan.description), WEIGHTS.description)
     add(plan.id, plan.exerciseIds.flatMap(id => exerciseWords.get(id) ?? []), WEIGHTS.exercises)
-    add(plan.id, wordsOf(factsOf(plan)), WEIGHTS.facts)
-    add(plan.id, wordsOf(plan.title), WEIGHTS.title)
+    add(plan.id, termsOf(factsOf(plan)), WEIGHTS.facts)
+    add(plan.id, termsOf(plan.title), WEIGHTS.title)
   }
   return index
 }
@@ -76,8 +72,7 @@ export function createPlanSearch(plans: readonly PlanSummary[], library: Exercis
   const fuse = new Fuse(vocabulary, { threshold: 0.3, distance: 10, includeScore: true })
 
   function meaningsOf(typed: string): string[] {
-    const stem = typed.length > MIN_FUZZY_LENGTH ? typed.replace(/s$/, '') : typed
-    const begun = vocabulary.filter(word => word.startsWith(stem))
+    const begun = vocabulary.filter(word => word.startsWith(typed))
     if (begun.length > 0 || typed.length < MIN_FUZZY_LENGTH)
       return begun
     const swaps = swapsOf(typed)
@@ -96,7 +91,7 @@ export function createPlanSearch(plans: readonly PlanSummary[], library: Exercis
   }
 
   return (query) => {
-    const [first, ...others] = wordsOf(query.slice(0, MAX_QUERY_LENGTH)).map(plansWith)
+    const [first, ...others] = termsOf(query.slice(0, MAX_QUERY_LENGTH)).map(plansWith)
     return first && new Map([...first]
       .filter(([id]) => others.every(found => found.has(id)))
       .map(([id, weight]) => [id, others.reduce((total, found) => total + (found.get(id) ?? 0), weight)]))

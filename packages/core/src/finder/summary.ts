@@ -41,7 +41,7 @@ function exercisesOf(sessions: readonly PlanSession[], library: ExerciseLibrary)
   return sessions.flatMap(session => session.items.flatMap(item => library.get(item.exerciseId) ?? []))
 }
 
-export function gearOf(sessions: readonly PlanSession[], library: ExerciseLibrary): Gear[] {
+function gearOf(sessions: readonly PlanSession[], library: ExerciseLibrary): Gear[] {
   const needed = new Set(exercisesOf(sessions, library).flatMap(exercise => exercise.needs))
   return GEAR.filter(piece => needed.has(piece))
 }
@@ -56,7 +56,8 @@ export function summarisePlan(plan: ExpertPlan, library: ExerciseLibrary): PlanS
   const minutesOf = (sessions: PlanSession[]): number[] => sessions.map(({ items }) => estimateMinutes(items, library))
   const opening = sessionsInWeek(plan, 1)
   const minutes = minutesOf(opening)
-  const later = phases.filter(phase => phase.fromWeek > 1).flatMap(phase => sessionsInWeek(plan, phase.fromWeek))
+  const later = phases.filter(phase => phase.fromWeek > 1 && !phase.deload)
+    .flatMap(phase => sessionsInWeek(plan, phase.fromWeek))
   const working = minutes.filter((_, index) => opening[index]?.kind !== 'easy')
   const typical = working.length > 0 ? working : minutes
   const daysOf = (kind: SessionKind): number => opening.filter(session => session.kind === kind).length

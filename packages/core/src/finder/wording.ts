@@ -8,10 +8,10 @@ import type { Focus } from './focus'
 
 /** What training for each goal looks like, and what to expect of it. */
 export const GOAL_GUIDES: Record<Goal, string> = {
-  lose_weight: 'Intervals, circuits and lifting. Stamina comes first; weight follows your diet.',
+  lose_weight: 'Intervals and lifting. Fitter in weeks; fat loss depends on your diet.',
   build_muscle: 'Heavy sets of 6–12 reps. Stronger in weeks, bigger in two or three months.',
-  tone: 'Sets of 10–15 reps, with extra glutes and core. Firmer in about two months.',
-  fitness: 'Strength and cardio mixed. Stairs and sport feel easier in about a month.',
+  tone: 'Sets of 10–15 reps, more glutes and core. Firmer in two months or so.',
+  fitness: 'Strength and cardio. Stairs and sport feel easier in a month or so.',
 }
 
 export const LEVEL_GUIDES: Record<Level, string> = {

@@ -59,8 +59,7 @@ function SetsSideBySide({ plans, library }: ComparisonProps): ReactElement {
           </Row>
         </Stack>
       ))}
-      <SetsLegend />
-      <Text variant="caption" color="secondary">Interval rounds are not counted as sets.</Text>
+      <SetsLegend sessions={plans.flatMap(plan => plan.sessions)} />
     </Card>
   )
 }

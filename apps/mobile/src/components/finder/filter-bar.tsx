@@ -27,7 +27,7 @@ function FilterChip({ name, value, open, onOpen }: FilterChipProps): ReactElemen
       label={chosen ?? FILTER_LABELS[name]}
       aria-label={`${FILTER_LABELS[name]}: ${chosen ?? 'any'}`}
       aria-expanded={open}
-      icon={open ? 'chevron-up' : 'chevron-down'}
+      trailingIcon={open ? 'chevron-up' : 'chevron-down'}
       selected={chosen !== undefined}
       onPress={() => onOpen(open ? undefined : name)}
     />

@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text'
 import { SPACE } from '@/config/tokens'
 import { useFinder } from '@/hooks/use-finder'
 
-import { FilterSheet } from './filter-sheet'
+import { AllFilters } from './all-filters'
 import { FinderHeader } from './finder-header'
 import { resultRows } from './result-rows'
 
@@ -104,7 +104,7 @@ export function PlanFinder({ catalogue, seeker }: { catalogue: PlanSummary[], se
         )}
       />
       {showsFilters && (
-        <FilterSheet
+        <AllFilters
           filtering={finder}
           matchCount={finder.findings.matches.length}
           onClose={() => setShowsFilters(false)}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { currentPhase, planName, sessionsThisWeek } from '@workout-plan/core/plan/active-plan'
 import { progressOf } from '@workout-plan/core/plan/progress'
 import { useState } from 'react'
@@ -6,8 +7,9 @@ import { SESSION_ICONS } from '@/components/plan/session-kinds'
 import { Button, IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { deferred } from '@/components/ui/deferred'
-import { Divider, Row, Stack } from '@/components/ui/layout'
+import { Divider, Row } from '@/components/ui/layout'
 import { ProgressBar } from '@/components/ui/progress-bar'
+import { Tappable } from '@/components/ui/tappable'
 import { Text } from '@/components/ui/text'
 import { useAccess } from '@/hooks/use-access'
 import { usePlanMenu } from '@/hooks/use-plan-menu'
@@ -39,6 +41,7 @@ interface ActivePlanCardProps {
 
 /** Give it a key that changes with the plan's progress, so that a choice of session lasts for one workout. */
 export function ActivePlanCard({ active, next, due }: ActivePlanCardProps): ReactElement {
+  const navigation = useNavigation()
   const { allows } = useAccess()
   const start = useStartSession()
   const openMenu = usePlanMenu(active)
@@ -48,14 +51,16 @@ export function ActivePlanCard({ active, next, due }: ActivePlanCardProps): Reac
   const { done, total, place } = progressOf(active)
   const phase = currentPhase(active)
   const locked = active.source === 'catalogue' && !allows({ to: 'useExpertPlan', plan: active.snapshot })
+  const openPlan = (): void =>
+    navigation.navigate(active.source === 'own' ? 'PlanEditor' : 'PlanDetail', { planId: active.snapshot.id })
   return (
     <>
       <Card testID="active-plan">
         <Row align="flex-start">
-          <Stack gap="none" grow>
-            <Text role="heading" aria-level={2} variant="large" weight="bold">{planName(active.snapshot)}</Text>
+          <Tappable label={`${planName(active.snapshot)}, ${place}`} onPress={openPlan} style={{ flex: 1 }}>
+            <Text testID="active-plan-name" variant="large" weight="bold">{planName(active.snapshot)}</Text>
             <Text variant="small" color="secondary" tabular>{place}</Text>
-          </Stack>
+          </Tappable>
           <IconButton
             label="Plan options"
             icon="ellipsis-horizontal"

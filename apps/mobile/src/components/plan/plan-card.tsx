@@ -1,13 +1,10 @@
-import { StyleSheet } from 'react-native'
-
 import { TappableCard } from '@/components/ui/card'
 import { Row, Stack } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
+import { useTheme } from '@/hooks/use-theme'
 
 import type { TappableProps } from '@/components/ui/tappable'
 import type { ReactElement, ReactNode } from 'react'
-
-const styles = StyleSheet.create({ facts: { rowGap: 6 } })
 
 export interface PlanCardProps extends Omit<TappableProps, 'label' | 'children'> {
   title: string
@@ -25,6 +22,9 @@ export interface PlanCardProps extends Omit<TappableProps, 'label' | 'children'>
 
 export function PlanCard(props: PlanCardProps): ReactElement {
   const { title, description, facts, pill, mark, spoken = [], children, ...tappable } = props
+  const { largeText } = useTheme()
+  // The line breaks between facts, never inside one.
+  const line = facts.map(fact => fact.replace(/ /g, '\u00A0')).join('\u00A0· ')
   return (
     <TappableCard label={[title, ...facts, ...spoken].join(', ')} {...tappable}>
       <Stack gap="xs">
@@ -34,9 +34,9 @@ export function PlanCard(props: PlanCardProps): ReactElement {
         </Row>
         {description && <Text variant="small" color="secondary" numberOfLines={2}>{description}</Text>}
       </Stack>
-      <Row wrap style={styles.facts}>
+      <Row wrap={largeText}>
         {pill}
-        <Text variant="caption" weight="medium" color="secondary">{facts.join(' · ')}</Text>
+        <Text variant="caption" weight="medium" color="secondary">{line}</Text>
       </Row>
       {children}
     </TappableCard>

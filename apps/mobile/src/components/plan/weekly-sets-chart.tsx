@@ -1,6 +1,7 @@
 import { weeklySets } from '@workout-plan/core/coaching/weekly-sets'
 import { countOf, MUSCLE_LABELS } from '@workout-plan/core/model/labels'
 import { MUSCLES } from '@workout-plan/core/model/vocabulary'
+import { workKindOf } from '@workout-plan/core/plan/work-kind'
 import { StyleSheet, View } from 'react-native'
 
 import { Row, Stack } from '@/components/ui/layout'
@@ -40,8 +41,9 @@ export function SetsBar({ week: { sets, directSets }, scale }: SetsBarProps): Re
   )
 }
 
-export function SetsLegend(): ReactElement {
+export function SetsLegend({ sessions }: Pick<WeeklySetsChartProps, 'sessions'>): ReactElement {
   const { colors } = useTheme()
+  const hasIntervals = sessions.some(({ items }) => items.some(item => workKindOf(item) === 'intervals'))
   const dot = [styles.dot, { backgroundColor: colors.accentFill }]
   return (
     <Row wrap gap="md" style={{ rowGap: 4 }}>
@@ -53,6 +55,7 @@ export function SetsLegend(): ReactElement {
         <View style={[dot, styles.helping]} />
         <Text variant="caption" color="secondary">Helping, counted as half</Text>
       </Row>
+      {hasIntervals && <Text variant="caption" color="secondary">Interval rounds come on top of these sets.</Text>}
     </Row>
   )
 }
@@ -93,7 +96,7 @@ export function WeeklySetsChart({ sessions, library }: WeeklySetsChartProps): Re
       })}
       {inDays
         ? <Text variant="caption" color="secondary">Intervals have no sets, so this shows days a week.</Text>
-        : <SetsLegend />}
+        : <SetsLegend sessions={sessions} />}
     </Stack>
   )
 }

@@ -32,11 +32,13 @@ interface ChipProps extends Omit<TappableProps, 'children' | 'role'> {
   role?: 'checkbox' | 'radio' | 'button'
   selected?: boolean
   icon?: IconName
+  trailingIcon?: IconName
   /** Follows the label, such as how many results the choice leaves. */
   count?: number
 }
 
-export function Chip({ label, role = 'checkbox', selected = false, icon, count, ...rest }: ChipProps): ReactElement {
+export function Chip(props: ChipProps): ReactElement {
+  const { label, role = 'checkbox', selected = false, icon, trailingIcon, count, ...rest } = props
   const { colors } = useTheme()
   const ink = selected ? 'onFill' : 'text'
   return (
@@ -51,6 +53,7 @@ export function Chip({ label, role = 'checkbox', selected = false, icon, count, 
         {icon && <Icon name={icon} size={16} color={ink} />}
         <Text variant="small" weight="medium" color={ink}>{label}</Text>
         {count !== undefined && <Text variant="small" color={selected ? ink : 'secondary'} tabular>{count}</Text>}
+        {trailingIcon && <Icon name={trailingIcon} size={14} color={ink} />}
       </View>
     </Tappable>
   )

@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
   input: { minHeight: TOUCH_SIZE, minWidth: 0, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md },
   box: { borderRadius: RADIUS.lg, borderWidth: 1 },
   number: { textAlign: 'center', paddingHorizontal: SPACE.xs, fontVariant: ['tabular-nums'] },
-  search: { flex: 1, paddingHorizontal: 0, backgroundColor: 'transparent', outlineWidth: 0 },
+  search: { flex: 1, paddingHorizontal: 0, backgroundColor: 'transparent', outlineStyle: 'solid', outlineWidth: 0 },
 })
 
 export interface InputProps extends TextInputProps {
