@@ -76,16 +76,18 @@ function createPulse(): { pulse: () => void, stop: () => void } {
 /** Runs the workout's timer whichever screen shows, and under lock, until the returned function is called. */
 export function driveTimer(): () => void {
   const { pulse, stop } = createPulse()
-  let releaseAudio: (() => void) | undefined
+  let audio: { run: Timer['steps'], release: () => void } | undefined
   let wasTicking = false
 
   function holdAudio(timer: Timer | undefined): void {
-    if (timer && isAudible()) {
-      releaseAudio ??= keepRunningUnderLock(readTimer(timer, workoutNow())?.totalLeftMs ?? 0, pulse)
+    const heard = isAudible() ? timer : undefined
+    if (heard?.steps === audio?.run)
       return
+    audio?.release()
+    audio = heard && {
+      run: heard.steps,
+      release: keepRunningUnderLock(readTimer(heard, workoutNow())?.totalLeftMs ?? 0, pulse),
     }
-    releaseAudio?.()
-    releaseAudio = undefined
   }
 
   function follow(): void {
