@@ -11,3 +11,7 @@ export function longDate(dateOrInstant: string): string {
 export function dateAndTime(instant: string): string {
   return format(parseISO(instant), 'd MMMM yyyy, HH:mm')
 }
+
+export function axisDate(date: string, withYear: boolean): string {
+  return format(parseISO(date), withYear ? 'MMM yyyy' : 'd MMM')
+}

@@ -1,12 +1,14 @@
 import { useEffect } from 'react'
 
 import { useCatalogueRefresh } from '@/hooks/queries/use-catalogue-refresh'
+import { useActivePlanClips } from '@/hooks/use-clips'
 import { useTierWatch } from '@/hooks/use-tier-watch'
 import { connection } from '@/lib/connection'
 
 /** What runs for a signed-in user without being asked for, and that the first screen does not wait on. */
 export function BackgroundWork(): null {
   useTierWatch()
+  useActivePlanClips()
   const { errorUpdatedAt, dataUpdatedAt } = useCatalogueRefresh()
   const catalogueStale = errorUpdatedAt > dataUpdatedAt
   useEffect(() => {

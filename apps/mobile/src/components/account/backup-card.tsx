@@ -4,13 +4,12 @@ import { useStore } from 'zustand'
 import { Icon } from '@/components/ui/icon'
 import { Divider } from '@/components/ui/layout'
 import { ListRow } from '@/components/ui/list-row'
+import { RowCard } from '@/components/ui/row-card'
 import { useRefresh } from '@/hooks/queries/use-refresh'
 import { useAccess } from '@/hooks/use-access'
 import { useBackup } from '@/hooks/use-backup'
 import { dateAndTime } from '@/lib/date-wording'
 import { backupStore, refreshBackupMeta } from '@/stores/backup-store'
-
-import { RowCard } from './row-card'
 
 import type { ComponentProps, ReactElement } from 'react'
 
@@ -27,7 +26,7 @@ export function BackupCard(): ReactElement {
   })
   const last = stored?.lastBackupAt ? `Last backup ${dateAndTime(stored.lastBackupAt)}` : stored && 'No backup yet'
   return (
-    <RowCard title="Backup">
+    <RowCard>
       <ListRow icon="cloud-upload-outline" label="Back up now" hint={last} {...row('backUp')} />
       <Divider />
       <ListRow icon="cloud-download-outline" label="Restore" hint="Merges it with this device" {...row('restore')} />

@@ -1,26 +1,34 @@
+import { GOAL_GUIDES, LEVEL_GUIDES } from '@workout-plan/core/finder/wording'
 import { countOf, GOAL_LABELS, LEVEL_LABELS } from '@workout-plan/core/model/labels'
 import { LIMITS } from '@workout-plan/core/model/limits'
 import { GOALS, LEVELS } from '@workout-plan/core/model/vocabulary'
+import { useState } from 'react'
 
+import { deferred } from '@/components/ui/deferred'
 import { Divider } from '@/components/ui/layout'
+import { ListRow } from '@/components/ui/list-row'
+import { RowCard } from '@/components/ui/row-card'
 import { useAnswers } from '@/hooks/use-profile'
 import { changeProfile } from '@/stores/profile-store'
 
 import { ChoiceRow } from './choice-row'
-import { RowCard } from './row-card'
 
 import type { ReactElement } from 'react'
 
-const GOAL_OPTIONS = GOALS.map(value => ({ value, label: GOAL_LABELS[value] }))
-const LEVEL_OPTIONS = LEVELS.map(value => ({ value, label: LEVEL_LABELS[value] }))
+const GearSheet = deferred(async () => (await import('@/components/plan/gear-sheet')).GearSheet)
+const CueSheet = deferred(async () => (await import('@/components/methods/cue-settings-sheet')).CueSettingsSheet)
+
+const GOAL_OPTIONS = GOALS.map(value => ({ value, label: GOAL_LABELS[value], hint: GOAL_GUIDES[value] }))
+const LEVEL_OPTIONS = LEVELS.map(value => ({ value, label: LEVEL_LABELS[value], hint: LEVEL_GUIDES[value] }))
 const DAY_OPTIONS = Array.from({ length: LIMITS.daysPerWeek.max }, (_, index) => (
   { value: index + 1, label: countOf(index + 1, 'day') }
 ))
 
 export function TrainingCard(): ReactElement {
   const answers = useAnswers()
+  const [sheet, setSheet] = useState<'gear' | 'cues'>()
   return (
-    <RowCard title="Training">
+    <RowCard>
       <ChoiceRow
         icon="flag-outline"
         label="Goal"
@@ -44,6 +52,12 @@ export function TrainingCard(): ReactElement {
         value={answers.daysPerWeek}
         onChange={daysPerWeek => changeProfile({ daysPerWeek })}
       />
+      <Divider />
+      <ListRow icon="barbell-outline" label="My equipment" onPress={() => setSheet('gear')} />
+      <Divider />
+      <ListRow icon="volume-medium-outline" label="Timer cues" onPress={() => setSheet('cues')} />
+      {sheet === 'gear' && <GearSheet onClose={() => setSheet(undefined)} />}
+      {sheet === 'cues' && <CueSheet onClose={() => setSheet(undefined)} />}
     </RowCard>
   )
 }

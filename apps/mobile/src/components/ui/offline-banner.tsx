@@ -11,10 +11,10 @@ import { Text } from './text'
 
 import type { ReactElement } from 'react'
 
-export function OfflineBanner(): ReactElement | null {
+export function OfflineBanner({ stale }: { stale?: boolean }): ReactElement | null {
   const { colors } = useTheme()
   const catalogueStale = useStore(connection, state => state.catalogueStale)
-  if (!useIsOffline() && !catalogueStale)
+  if (!useIsOffline() && !catalogueStale && !stale)
     return null
   return (
     <Row role="status" justify="center" style={{ padding: SPACE.xs, backgroundColor: colors.warningFill }}>

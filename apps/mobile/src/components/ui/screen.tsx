@@ -41,12 +41,14 @@ interface ScreenProps {
   footer?: ReactNode
   /** False for a screen that brings its own list: children then fill the column, without padding or title. */
   scroll?: boolean
+  /** The screen shows cached data because its refresh failed, which brings up the offline banner. */
+  stale?: boolean
   scrollRef?: Ref<ScrollView>
   children: ReactNode
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { title, back, actions, bar, footer, scroll = true, scrollRef, children } = props
+  const { title, back, actions, bar, footer, scroll = true, stale, scrollRef, children } = props
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const bottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0
@@ -55,7 +57,7 @@ export function Screen(props: ScreenProps): ReactElement {
   return (
     // Android draws edge to edge and no longer resizes for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, frame, { backgroundColor: colors.background }]}>
-      <OfflineBanner />
+      <OfflineBanner stale={stale} />
       {back && <BackBar actions={actions} />}
       {bar && <View style={styles.bar}>{bar}</View>}
       {scroll

@@ -37,6 +37,7 @@ const BENEFITS = [
   'Adjust any plan, and keep favourites',
   'Training and body analysis',
   'Backup and restore',
+  'Cancel at any time',
 ]
 
 function Offers({ reason, onDone }: { reason: string, onDone: () => void }): ReactElement {
@@ -88,7 +89,7 @@ function Offers({ reason, onDone }: { reason: string, onDone: () => void }): Rea
           action={{ label: 'Try again', onPress: () => void offers.refetch() }}
         />
       )}
-      <Text variant="small" color="secondary" center>No money is charged in this version. Cancel at any time.</Text>
+      <Text variant="small" color="secondary" center>No money is charged in this version.</Text>
       <Button
         label="Restore purchases"
         variant="link"

@@ -60,7 +60,9 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen title="Profile">
       <SubscriptionCard />
+      <SectionTitle title="Training" />
       <TrainingCard />
+      <SectionTitle title="Backup" />
       <BackupCard />
       <SectionTitle title="Display" />
       <Card>

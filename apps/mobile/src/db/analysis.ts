@@ -1,0 +1,42 @@
+import { and, count, desc, eq, gt, max, sql } from 'drizzle-orm'
+
+import { loggedExercises, logSummaries } from './schema'
+
+import type { Db } from './database'
+import type { Reading } from '@workout-plan/core/analysis/trend'
+import type { TrainingDay } from '@workout-plan/core/analysis/weeks'
+
+export interface ExerciseBest {
+  exerciseId: string
+  bestKg: number
+}
+
+const { exerciseId, bestKg } = loggedExercises
+const heaviest = sql<number>`max(${bestKg})`
+
+export async function trainingDays(on: Db): Promise<TrainingDay[]> {
+  const { localDate, volumeKg } = logSummaries
+  return on
+    .select({ date: localDate, workouts: count(), volumeKg: sql<number>`total(${volumeKg})` })
+    .from(logSummaries)
+    .groupBy(localDate)
+}
+
+/** The exercises done with a weight, the most recently trained first. */
+export async function exerciseBests(on: Db): Promise<ExerciseBest[]> {
+  return on
+    .select({ exerciseId, bestKg: heaviest })
+    .from(loggedExercises)
+    .where(gt(bestKg, 0))
+    .groupBy(exerciseId)
+    .orderBy(desc(max(loggedExercises.startedAt)), desc(heaviest))
+}
+
+/** An exercise's best weight in kg on each day that it was done with one. */
+export async function dailyBests(on: Db, id: string): Promise<Reading[]> {
+  return on
+    .select({ date: loggedExercises.localDate, value: heaviest })
+    .from(loggedExercises)
+    .where(and(eq(exerciseId, id), gt(bestKg, 0)))
+    .groupBy(loggedExercises.localDate)
+}
