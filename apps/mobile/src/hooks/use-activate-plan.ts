@@ -28,7 +28,7 @@ function confirmLeaving(active: ActivePlan, plan: Plan): Promise<boolean> {
   const place = `You are on ${planName(active.snapshot)}, ${progressOf(active).place.toLowerCase().replace(' ·', ',')}.`
   const again = active.snapshot.id === plan.id
   return askToConfirm({
-    title: again ? 'Start again from week 1?' : `Switch to ${planName(plan)}?`,
+    title: again ? 'Start again from week 1?' : 'Switch to this plan?',
     message: `${place} You lose your place in it, and keep the workouts that you logged.`,
     confirmLabel: again ? 'Start again' : 'Switch plan',
   })

@@ -20,9 +20,8 @@ async function skip(session: PlanSession): Promise<void> {
 }
 
 async function stop(active: ActivePlan): Promise<void> {
-  const title = `Stop following ${planName(active.snapshot)}?`
-  const message = 'You lose your place in it, and keep the workouts that you logged.'
-  if (!await askToConfirm({ title, message, confirmLabel: 'Stop plan', danger: true }))
+  const message = `You lose your place in ${planName(active.snapshot)}, and keep the workouts that you logged.`
+  if (!await askToConfirm({ title: 'Stop this plan?', message, confirmLabel: 'Stop plan', danger: true }))
     return
   const at = nowInstant()
   await inTransaction(tx => changeActivePlan(tx, stored => ({ ...stored, updatedAt: at, deletedAt: at })))

@@ -21,14 +21,14 @@ describe('a session as it is read', () => {
       ...session.items,
       ...pair('a', 'supersets'),
       ...pair('b', 'supersets'),
-      ...pair('c', 'circuit', { setRestSec: 60 }),
+      ...pair('c', 'circuit', { setRestSec: 60, effort: 'moderate' }),
     ]
     expect(sectionsOf(items).map(section => [section.title, section.items.length])).toEqual([
       ['Warm-up', 1],
       ['Main', 2],
       ['Superset · in turn', 2],
       ['Superset · in turn', 2],
-      ['Circuit · 3 laps · 60 s rest after each', 2],
+      ['Circuit · 3 laps · moderate effort · 60 s rest after each', 2],
     ])
   })
 

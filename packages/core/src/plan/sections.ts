@@ -12,6 +12,10 @@ export interface Section {
   items: PlanItem[]
 }
 
+function effortOf({ effort }: PlanItem): string | undefined {
+  return effort && `${EFFORT_LABELS[effort].toLowerCase()} effort`
+}
+
 function turnsOf({ method, items }: Block): string | undefined {
   if (method === 'circuit')
     return countOf(Math.max(...items.map(item => item.sets)), 'lap')
@@ -27,6 +31,7 @@ function titleOf(block: Block): string {
   return [
     method === 'supersets' ? 'Superset' : METHOD_LABELS[method],
     turnsOf(block),
+    [...new Set(items.flatMap(item => effortOf(item) ?? []))].join(', '),
     between && `${formatDuration(between)} rest after each`,
   ].filter(Boolean).join(' · ')
 }
@@ -52,6 +57,6 @@ export function describeItem(item: PlanItem, library: ExerciseLibrary): string {
     item.tier && HATFIELD_TIER_LABELS[item.tier],
     formatTarget(item) + sides,
     item.restSec > 0 && `${formatDuration(item.restSec)} rest`,
-    item.role === 'main' && item.effort && `${EFFORT_LABELS[item.effort].toLowerCase()} effort`,
+    item.role === 'main' && !item.block && effortOf(item),
   ].filter(Boolean).join(' · ')
 }

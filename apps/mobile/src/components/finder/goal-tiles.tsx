@@ -1,6 +1,6 @@
 import { GOAL_GUIDES } from '@workout-plan/core/finder/wording'
 import { countOf, GOAL_LABELS } from '@workout-plan/core/model/labels'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { TappableCard } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
@@ -14,6 +14,8 @@ import { GOAL_ICONS } from './goal-icons'
 import type { OptionCounts } from '@workout-plan/core/finder/filters'
 import type { Goal } from '@workout-plan/core/model/vocabulary'
 import type { ReactElement } from 'react'
+
+const WIDTH_FOR_ICONS = 370
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: SPACE.xs, padding: 10, borderWidth: 2 },
@@ -29,6 +31,7 @@ interface GoalTileProps {
 
 function GoalTile({ goal, count, selected, onChoose }: GoalTileProps): ReactElement {
   const { colors, largeText } = useTheme()
+  const hasRoom = useWindowDimensions().width >= WIDTH_FOR_ICONS
   const paint = selected
     ? { borderColor: colors.accentFill, backgroundColor: colors.accentTint }
     : { borderColor: colors.card }
@@ -41,7 +44,7 @@ function GoalTile({ goal, count, selected, onChoose }: GoalTileProps): ReactElem
       style={[styles.tile, paint, { flexBasis: largeText ? '100%' : '45%' }]}
     >
       <Row gap="xs">
-        <Icon name={GOAL_ICONS[goal]} size={16} color={selected ? 'accent' : 'text'} />
+        {hasRoom && <Icon name={GOAL_ICONS[goal]} size={16} color={selected ? 'accent' : 'text'} />}
         <Text variant="small" weight="bold" color={selected ? 'accent' : 'text'}>{GOAL_LABELS[goal]}</Text>
         <Text variant="caption" color="secondary" tabular style={styles.count}>{count}</Text>
       </Row>

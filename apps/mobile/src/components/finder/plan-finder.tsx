@@ -64,7 +64,9 @@ export function PlanFinder({ catalogue, seeker }: { catalogue: PlanSummary[], se
       bar={(
         <Row>
           <BackButton />
-          <Stack grow><SearchField label="Search plans" value={finder.query} onChangeText={finder.setQuery} /></Stack>
+          <Stack grow>
+            <SearchField label="Search plans" placeholder="Search" value={finder.query} onChangeText={finder.setQuery} />
+          </Stack>
           <IconButton
             label={`All filters, ${activeKeys(finder.filters).length} on`}
             icon="options-outline"

@@ -69,12 +69,6 @@ export function ActivePlanCard({ active, next, due }: ActivePlanCardProps): Reac
           />
         </Row>
         <ProgressBar label="Sessions done" value={done} max={total} />
-        {phase && (
-          <Text variant="small" color="secondary">
-            <Text variant="small" weight="medium">{phase.note ? `${phase.label}. ` : phase.label}</Text>
-            {phase.note}
-          </Text>
-        )}
         <Divider />
         <NextSession
           session={session}
@@ -90,6 +84,12 @@ export function ActivePlanCard({ active, next, due }: ActivePlanCardProps): Reac
           icon={locked ? 'lock-closed' : 'play'}
           onPress={() => start(active, session)}
         />
+        {phase && (
+          <Text variant="small" color="secondary">
+            <Text variant="small" weight="medium">{phase.note ? `${phase.label}. ` : phase.label}</Text>
+            {phase.note}
+          </Text>
+        )}
       </Card>
       {locked && <FreeAlternative to={active.snapshot} />}
     </>

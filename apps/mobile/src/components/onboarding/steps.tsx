@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
 })
 
 export function GoalStep({ draft, onChange }: StepProps): ReactElement {
+  const { largeText } = useTheme()
   return (
     <Stack role="radiogroup" aria-label="Goal">
       {GOALS.map(goal => (
@@ -51,7 +52,7 @@ export function GoalStep({ draft, onChange }: StepProps): ReactElement {
           key={goal}
           label={GOAL_LABELS[goal]}
           hint={GOAL_GUIDES[goal]}
-          icon={GOAL_ICONS[goal]}
+          icon={largeText ? undefined : GOAL_ICONS[goal]}
           selected={draft.goal === goal}
           onPress={() => onChange({ goal })}
         />

@@ -29,7 +29,7 @@ export function PlanCard(props: PlanCardProps): ReactElement {
     <TappableCard label={[title, ...facts, ...spoken].join(', ')} {...tappable}>
       <Stack gap="xs">
         <Row justify="space-between" align="flex-start">
-          <Text variant="large" weight="bold">{title}</Text>
+          <Text testID="plan-title" variant="large" weight="bold">{title}</Text>
           {mark}
         </Row>
         {description && <Text variant="small" color="secondary" numberOfLines={2}>{description}</Text>}

@@ -1,6 +1,6 @@
 import { LIMITS } from '@workout-plan/core/model/limits'
 import { readWeight } from '@workout-plan/core/units/typed-number'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
 import { DaysStep, GoalStep, LevelStep, WeightStep } from '@/components/onboarding/steps'
@@ -20,6 +20,7 @@ import { changeProfile } from '@/stores/profile-store'
 
 import type { OnboardingDraft } from '@/components/onboarding/steps'
 import type { ReactElement } from 'react'
+import type { ScrollView } from 'react-native'
 
 const STEPS = [
   { asks: 'goal', Body: GoalStep, question: 'What are you training for?', hint: 'You can change this at any time.' },
@@ -50,6 +51,7 @@ export function OnboardingScreen(): ReactElement {
   const [draft, setDraft] = useState<OnboardingDraft>({ unit, weight: '' })
   const [index, setIndex] = useState(0)
   const [error, setError] = useState<string>()
+  const scrollRef = useRef<ScrollView>(null)
   const save = useWrite(['body'], saveAnswers)
   const { asks, Body, question, hint } = STEPS[index] ?? STEPS[0]
   const isLast = index === STEPS.length - 1
@@ -63,6 +65,12 @@ export function OnboardingScreen(): ReactElement {
     })
     return () => subscription.remove()
   }, [index])
+
+  // The message appears under the field, where the keyboard or the footer would hide it.
+  useEffect(() => {
+    if (error)
+      scrollRef.current?.scrollToEnd()
+  }, [error])
 
   function change(answer: Partial<OnboardingDraft>): void {
     setDraft({ ...draft, ...answer })
@@ -80,6 +88,7 @@ export function OnboardingScreen(): ReactElement {
   return (
     <Screen
       key={index}
+      scrollRef={scrollRef}
       bar={(
         <Stack gap="sm" style={{ paddingVertical: SPACE.sm }}>
           <Text variant="caption" weight="medium" color="secondary">{`Step ${index + 1} of ${STEPS.length}`}</Text>
