@@ -53,7 +53,8 @@ describe('the API', () => {
 
 describe('the browser build', () => {
   it('is served compressed, cached only where hashed, and for any page address', async () => {
-    const files = { 'index.html': '<p>App', 'sw.js': '', [SCRIPT]: 'run()', [`${SCRIPT}.br`]: brotliCompressSync('run()') }
+    const packed = brotliCompressSync('run()')
+    const files = { 'index.html': '<p>App', 'sw.js': '', [SCRIPT]: 'run()', [`${SCRIPT}.br`]: packed }
     const { url } = await startBackend({ WEB_DIR: folderWith(files) })
     const script = await fetch(`${url}/${SCRIPT}`, { headers: { 'accept-encoding': 'br' } })
     expect([await script.text(), script.headers.get('content-encoding')]).toEqual(['run()', 'br'])

@@ -5,8 +5,8 @@ import { fileURLToPath } from 'node:url'
 const FROM_SOURCE = [process.execPath, '--import', 'tsx', fileURLToPath(new URL('../cli/main.ts', import.meta.url))]
 
 /** Runs `workout-plan serve` on a free loopback port, with no settings but the given ones. */
-export async function spawnBackend(env: Record<string, string | undefined>, [program, ...args] = FROM_SOURCE, cwd?: string) {
-  const child = spawn(program, [...args, 'serve'], { cwd, env: { PATH: process.env.PATH, PORT: '0', ...env } })
+export async function spawnBackend(env: NodeJS.ProcessEnv, [program, ...args] = FROM_SOURCE, cwd?: string) {
+  const child = spawn(program!, [...args, 'serve'], { cwd, env: { PATH: process.env.PATH, PORT: '0', ...env } })
   const exited = once(child, 'close')
   let output = ''
   child.stderr.on('data', chunk => output += chunk)

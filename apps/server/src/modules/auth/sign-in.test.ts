@@ -110,7 +110,7 @@ describe('password attempts', () => {
       expect((await member.submit('signin')).status).toBe(303)
   })
 
-  it.each([['127.0.0.1', 303], ['', 429]])('follow a forwarded address with TRUSTED_PROXIES=%s', async (proxy, status) => {
+  it.each([['127.0.0.1', 303], ['', 429]])('heed only a trusted proxy (%s)', async (proxy, status) => {
     const member = await (await startBackend({ RATE_LIMIT_FACTOR: '0.1', TRUSTED_PROXIES: proxy })).join()
     await member.submit('signin', WRONG, { 'x-forwarded-for': '192.0.2.1' })
     expect((await member.submit('signin', {}, { 'x-forwarded-for': '192.0.2.2' })).status).toBe(status)
