@@ -6,6 +6,8 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
 
+import { buildCatalogue } from '@workout-plan/content/catalogue'
+
 import { spawnBackend } from '../apps/server/src/testing/backend-process'
 import { Member } from '../apps/server/src/testing/member'
 
@@ -22,7 +24,7 @@ async function checkServed(url: string): Promise<void> {
   const member = await new Member(url).signIn()
   const { plans, exercises } = (await member.call('GET', '/catalogue')).body
   const { articles } = (await member.call('GET', '/news')).body
-  assert.ok(plans.length > 300)
+  assert.equal(plans.length, buildCatalogue().plans.length)
   const worker = await (await fetch(`${url}/sw.js`)).text()
   const precached = [...worker.matchAll(/url:"([^"]+)"/g)].map(([, path]) => `/${path}`)
   assert.ok(precached.includes('/index.html'))

@@ -16,6 +16,7 @@ import { MIGRATIONS_DIR } from '../paths'
 import { readSettings } from '../settings'
 import { Member } from './member'
 import { sampleBundle } from './samples'
+import { runSql } from './scratch-database'
 
 export const MINUTE = 60_000
 export const DAY = 24 * 60 * MINUTE
@@ -23,14 +24,26 @@ export const STAFF = { EDITOR_TOKEN: 'editor-token-for-tests-only', OPERATOR_TOK
 
 async function openShared() {
   const url = inject('databaseUrl')
-  if (url)
-    return (await openPostgres(url, MIGRATIONS_DIR)).db
-  const db = drizzle({ client: new PGlite(), casing: 'snake_case' })
-  await migrate(db, { migrationsFolder: MIGRATIONS_DIR })
-  return db
+  if (url) {
+    const { db } = await openPostgres(url, MIGRATIONS_DIR)
+    const migrateAgain = async () => (await openPostgres(url, MIGRATIONS_DIR)).close()
+    return { db, runScript: script => runSql(url, script), migrateAgain }
+  }
+  const client = new PGlite()
+  const db = drizzle({ client, casing: 'snake_case' })
+  const migrateAgain = () => migrate(db, { migrationsFolder: MIGRATIONS_DIR })
+  await migrateAgain()
+  return { db, runScript: script => client.exec(script), migrateAgain }
 }
 
 let shared: ReturnType<typeof openShared> | undefined
+
+/** Replaces the run's database, tables included, and migrates what the dump held. */
+export async function restoreDump(dump: string) {
+  const { runScript, migrateAgain } = await (shared ??= openShared())
+  await runScript(`drop schema public, drizzle cascade; create schema public;\n${dump}`)
+  await migrateAgain()
+}
 
 export function folderWith(files: Record<string, string | Uint8Array> = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'workout-plan-'))
@@ -54,7 +67,7 @@ export async function listen(context) {
 
 /** A backend with a small catalogue, a clock that only the test moves, and the run's one database, emptied. */
 export async function startBackend(env = {}) {
-  const db = await (shared ??= openShared())
+  const { db } = await (shared ??= openShared())
   await db.execute(sql.raw(`truncate ${Object.values(tables).map(getTableName).join()}`))
   let nowMs = Date.parse('2027-03-01T10:00:00Z')
   const context = { db, now: () => nowMs, settings: readSettings({ ...STAFF, LOG_LEVEL: 'error', ...env }) }

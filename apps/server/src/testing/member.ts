@@ -78,7 +78,7 @@ export class Member {
 
   private async requestTokens(fields: Record<string, string>) {
     const reply = await postForm(`${this.url}/auth/token`, { client_id: OAUTH_CLIENT_ID, ...fields })
-    const body = await reply.json()
+    const body = await reply.json() as Member['tokens']
     if (reply.ok)
       this.tokens = body
     return { status: reply.status, body }
