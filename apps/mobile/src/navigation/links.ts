@@ -16,6 +16,7 @@ export const LINKS: LinkingOptions<RootRoutes> = {
       PlanDetail: 'plans/:planId',
       Compare: 'compare/:firstId/:secondId',
 
+      OwnPlan: 'my-plans/:planId',
       PlanEditor: 'edit',
 
       Player: 'workout',

@@ -17,6 +17,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="PlanDetail" component={screens.PlanDetail} />
       <Stack.Screen name="Compare" component={screens.Compare} />
 
+      <Stack.Screen name="OwnPlan" component={screens.OwnPlan} />
       <Stack.Screen name="PlanEditor" component={screens.PlanEditor} />
 
       <Stack.Screen name="Player" component={screens.Player} />

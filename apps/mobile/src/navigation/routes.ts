@@ -20,6 +20,7 @@ export type RootRoutes = {
   PlanDetail: { planId: string }
   Compare: { firstId: string, secondId: string }
 
+  OwnPlan: { planId: string }
   PlanEditor: { planId?: string, copyOf?: string } | undefined
 
   Player: undefined

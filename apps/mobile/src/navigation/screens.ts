@@ -11,6 +11,7 @@ export const PlanDetail = deferred(async () => (await import('@/screens/finder/p
 export const Compare = deferred(async () => (await import('@/screens/finder/compare-screen')).CompareScreen)
 
 export const MyPlans = deferred(async () => (await import('@/screens/editor/my-plans-screen')).MyPlansScreen)
+export const OwnPlan = deferred(async () => (await import('@/screens/editor/own-plan-screen')).OwnPlanScreen)
 export const PlanEditor = deferred(async () => (await import('@/screens/editor/plan-editor-screen')).PlanEditorScreen)
 
 export const Player = deferred(async () => (await import('@/screens/player/player-screen')).PlayerScreen)

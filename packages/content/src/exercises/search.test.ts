@@ -1,4 +1,4 @@
-import { suggestHatfield } from '@workout-plan/core/editor/hatfield-picks'
+import { suggestHatfield } from '@workout-plan/core/editor/suggestions'
 import { buildLibrary } from '@workout-plan/core/exercise/library'
 import { createExerciseSearch } from '@workout-plan/core/exercise/search'
 import { GEAR } from '@workout-plan/core/model/vocabulary'

@@ -10,6 +10,7 @@ import { insertItems } from './items'
 import { leaveBlock, mendBlocks } from './mend-blocks'
 
 import type { Exercise } from '../exercise/schema'
+import type { Interval } from '../methods/presets'
 import type { Method } from '../model/vocabulary'
 import type { Block } from '../timeline/groups'
 import type { DraftItem, DraftSession, EditContext, NewId } from './draft'
@@ -115,4 +116,10 @@ export function ungroup(items: Items, blockId: string): DraftItem[] {
   return blocksOf(items).flatMap(block => block.id === blockId
     ? block.items.map(item => leaveBlock(item, block))
     : block.items)
+}
+
+export function retime(items: Items, blockId: string, { workSec, restSec, rounds }: Interval): DraftItem[] {
+  const timed = (item: DraftItem): DraftItem => ({ ...setMeasure(item, 'time'), workSec, restSec, typed: undefined })
+  return blocksOf(items)
+    .flatMap(block => block.id === blockId ? shareRounds(block.items.map(timed), rounds) : block.items)
 }

@@ -39,3 +39,9 @@ export function copyPlan(plan: ExpertPlan | UserPlan, newId: NewId): Draft {
   const sessions = plan.sessions.map(session => copySession(session, newId))
   return { name: planName(plan), method: plan.method, sessions }
 }
+
+/** A duplicate of a copy is a copy too, so duplicating is no way around the free tier's limit. */
+export function duplicatePlan(plan: UserPlan, others: readonly UserPlan[], at: string, newId: NewId): UserPlan {
+  const name = nameForCopy(plan.name, others.map(other => other.name))
+  return { ...plan, ...copyPlan(plan, newId), id: newId(), name, createdAt: at, updatedAt: at }
+}

@@ -37,6 +37,11 @@ export function setMeasure(item: DraftItem, measure: Measure): DraftItem {
     : { ...shared, reps: STRAIGHT_SETS.reps, repsMax: STRAIGHT_SETS.repsMax }
 }
 
+/** A tier brings its reps and rest with it. */
+export function setTier(item: DraftItem, tier: HatfieldTier): DraftItem {
+  return { ...setMeasure(item, 'reps'), ...tierPrescription(tier), sets: item.sets, typed: undefined }
+}
+
 function straightSets(exercise: Exercise, goal: Goal): Prescription {
   const { restSec, ...reps } = TARGETS[goal][exercise.compound ? 'compound' : 'isolation']
   return { sets: STRAIGHT_SETS.sets, restSec, ...(exercise.timed ? { workSec: HOLD_SEC } : reps) }

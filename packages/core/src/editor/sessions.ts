@@ -59,3 +59,11 @@ export function moveToSession(draft: Draft, { from, to, itemIds }: Transfer, new
   const emptied = editItems(draft, from, items => removeItems(items, itemIds))
   return editItems(emptied, to, items => insertItems(items, renewBlockIds(leaving, newId)))
 }
+
+/** The session to show after an edit or its undoing: one that changed, the open one for choice, or its neighbour. */
+export function sessionToShow(before: Draft, after: Draft, openId: string | undefined): string | undefined {
+  const changed = after.sessions.filter(session => !before.sessions.includes(session))
+  const candidates = changed.length > 0 ? changed : after.sessions
+  const place = Math.max(0, before.sessions.findIndex(session => session.id === openId) - 1)
+  return (candidates.find(session => session.id === openId) ?? changed[0] ?? after.sessions[place])?.id
+}

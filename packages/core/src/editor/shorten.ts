@@ -11,6 +11,8 @@ type Items = readonly DraftItem[]
 /** One small cut, or nothing once there is no more of its kind to make. */
 type Cut = (items: Items, library: ExerciseLibrary) => DraftItem[] | undefined
 
+export const TARGET_MINUTES = { min: 1, max: 600 }
+
 const USEFUL_SETS = 2
 const USEFUL_ROUNDS = 4
 
@@ -81,4 +83,9 @@ export function shortenTo(items: Items, minutes: number, library: ExerciseLibrar
       low = middle + 1
   }
   return versions[high] ?? shortest
+}
+
+/** The next few round figures below a session's length. */
+export function usualTargets(minutes: number): number[] {
+  return [5, 10, 15, 20, 30, 45, 60, 75, 90].filter(target => target < minutes).slice(-3)
 }

@@ -52,7 +52,7 @@ export function ActivePlanCard({ active, next, due }: ActivePlanCardProps): Reac
   const phase = currentPhase(active)
   const locked = active.source === 'catalogue' && !allows({ to: 'useExpertPlan', plan: active.snapshot })
   const openPlan = (): void =>
-    navigation.navigate(active.source === 'own' ? 'PlanEditor' : 'PlanDetail', { planId: active.snapshot.id })
+    navigation.navigate(active.source === 'own' ? 'OwnPlan' : 'PlanDetail', { planId: active.snapshot.id })
   return (
     <>
       <Card testID="active-plan">

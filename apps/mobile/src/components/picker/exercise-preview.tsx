@@ -1,5 +1,5 @@
+import { ExerciseGuide } from '@/components/exercise/exercise-guide'
 import { Sheet } from '@/components/ui/sheet'
-import { Text } from '@/components/ui/text'
 
 import type { Exercise } from '@workout-plan/core/exercise/schema'
 import type { ReactElement, ReactNode } from 'react'
@@ -14,7 +14,7 @@ interface ExercisePreviewProps {
 export function ExercisePreview({ exercise, onClose, children }: ExercisePreviewProps): ReactElement {
   return (
     <Sheet title={exercise.name} onClose={onClose} actions={children}>
-      {exercise.cues.map(cue => <Text key={cue}>{cue}</Text>)}
+      <ExerciseGuide exercise={exercise} />
     </Sheet>
   )
 }

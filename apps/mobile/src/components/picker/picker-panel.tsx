@@ -10,7 +10,6 @@ import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { useOwnExercises } from '@/hooks/queries/use-own-exercises'
 
-import { ExercisePreview } from './exercise-preview'
 import { PickerResults } from './picker-results'
 import { useChoice } from './use-choice'
 import { useSearchText } from './use-search-text'
@@ -19,6 +18,7 @@ import type { ChoiceRules } from './use-choice'
 import type { Exercise, OwnExercise } from '@workout-plan/core/exercise/schema'
 import type { ReactElement } from 'react'
 
+const ExercisePreview = deferred(async () => (await import('./exercise-preview')).ExercisePreview)
 const OwnExerciseSheet = deferred(async () => (await import('./own-exercise-sheet')).OwnExerciseSheet)
 
 export interface PickerProps extends ChoiceRules {

@@ -1,0 +1,3 @@
+export function sessionName(session: { name: string }): string {
+  return session.name.trim() || 'Unnamed'
+}
