@@ -1,6 +1,6 @@
 import { planAfter } from '@workout-plan/core/workout/finish'
 
-import { readActivePlan, writeActivePlan } from './active-plan'
+import { changeActivePlan } from './active-plan'
 import { inTransaction } from './database'
 import { putLogs } from './logs'
 import { findRecord } from './records'
@@ -14,8 +14,7 @@ export function saveFinished(workout: Workout, log: WorkoutLog, movesPlanOn: boo
   return inTransaction(async (tx) => {
     const isFirstTry = await findRecord(tx, workoutLogs, log.id) === undefined
     await putLogs(tx, [log])
-    const active = isFirstTry && movesPlanOn ? await readActivePlan(tx) : undefined
-    if (active)
-      await writeActivePlan(tx, planAfter(active, workout, log.updatedAt))
+    if (isFirstTry && movesPlanOn)
+      await changeActivePlan(tx, active => planAfter(active, workout, log.updatedAt))
   })
 }

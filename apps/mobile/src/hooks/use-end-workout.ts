@@ -3,6 +3,7 @@ import { countOf } from '@workout-plan/core/model/labels'
 import { logOf } from '@workout-plan/core/workout/finish'
 import { tallyOf } from '@workout-plan/core/workout/progress'
 import { reduceWorkout } from '@workout-plan/core/workout/reducer'
+import { useRef } from 'react'
 
 import { saveFinished } from '@/db/finish-workout'
 import { reportError } from '@/lib/crash-reports'
@@ -13,6 +14,7 @@ import { closeWorkout, currentMoment, dispatchWorkout, runningWorkout } from '@/
 import { reloadTopics } from './queries/use-stored'
 
 import type { DialogOption } from '@/stores/dialog-store'
+import type { QueryClient } from '@tanstack/react-query'
 import type { Workout } from '@workout-plan/core/workout/workout'
 
 type Choice = 'save' | 'saveAndRepeat' | 'discard'
@@ -39,6 +41,13 @@ async function settleUnseenRounds({ unconfirmed }: Workout): Promise<boolean> {
   return done !== undefined && dispatchWorkout({ type: 'settleRounds', done })
 }
 
+function optionsFor(workout: Workout, isPartial: boolean): DialogOption<Choice>[] {
+  if (!isPartial)
+    return [{ value: 'save', label: 'Save workout' }, DISCARD]
+  const repeat = { value: 'saveAndRepeat', label: 'Save and repeat it next time' } as const
+  return [{ value: 'save', label: 'Save as partial' }, ...(workout.week === undefined ? [] : [repeat]), DISCARD]
+}
+
 function ask(workout: Workout, ending: Ending): Promise<Choice | undefined> | Choice {
   const cancelLabel = 'Keep going'
   const status = logOf(workout, Date.now())?.status
@@ -47,54 +56,56 @@ function ask(workout: Workout, ending: Ending): Promise<Choice | undefined> | Ch
   if (ending === 'save' || (ending === 'finish' && status === 'completed'))
     return 'save'
   const { done, total } = tallyOf(workout)
-  const isPartial = status === 'partial'
-  const repeat = { value: 'saveAndRepeat', label: 'Save and repeat it next time' } as const
-  const options: DialogOption<Choice>[] = [
-    { value: 'save', label: isPartial ? 'Save as partial' : 'Save workout' },
-    ...(isPartial && workout.week !== undefined ? [repeat] : []),
-    DISCARD,
-  ]
-  const title = ending === 'finish' && total > done ? `Finish with ${countOf(total - done, 'set')} open?` : 'End here?'
-  return choose({ title, message: `${workout.sessionName}: ${done} of ${total} sets done.`, options, cancelLabel })
+  return choose({
+    title: ending === 'finish' && total > done ? `Finish with ${countOf(total - done, 'set')} open?` : 'End here?',
+    message: `${workout.sessionName}: ${done} of ${countOf(total, 'set')} done.`,
+    options: optionsFor(workout, status === 'partial'),
+    cancelLabel,
+  })
 }
 
-let saving: Promise<Outcome> | undefined
-
-/** The one way that a workout ends. It stays running until its log is safely stored. */
-export function useEndWorkout(): (ending: Ending) => Promise<Outcome> {
-  const client = useQueryClient()
-
-  async function save(workout: Workout, movesPlanOn: boolean): Promise<Outcome> {
-    const log = logOf(workout, Date.now())
-    if (!log)
-      return 'kept'
+async function save(workout: Workout, movesPlanOn: boolean, client: QueryClient): Promise<Outcome> {
+  const log = logOf(workout, Date.now())
+  if (!log)
+    return 'kept'
+  try {
     await saveFinished(workout, log, movesPlanOn)
-    client.setQueryData(['logs', 'one', log.id], log)
-    closeWorkout(workout.id)
-    void reloadTopics(client, ['logs', 'activePlan'])
-    return 'saved'
   }
-
-  function keepAfterFailure(error: unknown): Outcome {
+  catch (error) {
     reportError(error)
     showError('The workout could not be saved, and is still here. Free some space on your device and try again.')
     return 'kept'
   }
+  await reloadTopics(client, ['activePlan'])
+  void reloadTopics(client, ['logs'])
+  client.setQueryData(['logs', 'one', log.id], log)
+  closeWorkout(workout.id)
+  return 'saved'
+}
 
+async function end(ending: Ending, client: QueryClient): Promise<Outcome> {
+  dispatchWorkout({ type: 'advance' })
+  const asked = runningWorkout()
+  if (!asked || !await settleUnseenRounds(asked))
+    return 'kept'
+  const choice = await ask(stoppedNow(runningWorkout() ?? asked), ending)
+  const workout = runningWorkout()
+  if (!choice || !workout)
+    return 'kept'
+  if (choice !== 'discard')
+    return save(stoppedNow(workout), choice === 'save', client)
+  closeWorkout(workout.id)
+  return 'discarded'
+}
+
+/** The one way that a workout ends. It runs on until its log is stored, and a second tap meanwhile does nothing. */
+export function useEndWorkout(): (ending: Ending) => Promise<Outcome> {
+  const client = useQueryClient()
+  const isEndingRef = useRef(false)
   return async (ending) => {
-    dispatchWorkout({ type: 'advance' })
-    const asked = runningWorkout()
-    if (!asked || saving || !await settleUnseenRounds(asked))
+    if (isEndingRef.current)
       return 'kept'
-    const choice = await ask(stoppedNow(runningWorkout() ?? asked), ending)
-    const workout = runningWorkout()
-    if (!choice || !workout || saving)
-      return 'kept'
-    if (choice === 'discard') {
-      closeWorkout(workout.id)
-      return 'discarded'
-    }
-    saving = save(stoppedNow(workout), choice === 'save').catch(keepAfterFailure)
-    return saving.finally(() => saving = undefined)
+    isEndingRef.current = true
+    return end(ending, client).finally(() => isEndingRef.current = false)
   }
 }

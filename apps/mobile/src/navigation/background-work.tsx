@@ -5,6 +5,8 @@ import { useActivePlanClips } from '@/hooks/use-clips'
 import { useTierWatch } from '@/hooks/use-tier-watch'
 import { connection } from '@/lib/connection'
 
+import { Player } from './screens'
+
 /** What runs for a signed-in user without being asked for, and that the first screen does not wait on. */
 export function BackgroundWork(): null {
   useTierWatch()
@@ -15,5 +17,7 @@ export function BackgroundWork(): null {
     connection.setState({ catalogueStale })
     return () => connection.setState({ catalogueStale: false })
   }, [catalogueStale])
+  // Start is the likeliest tap. A failure here shows when the player is opened.
+  useEffect(() => void Player.preload().catch(() => {}), [])
   return null
 }

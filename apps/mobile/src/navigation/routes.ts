@@ -25,7 +25,8 @@ export type RootRoutes = {
 
   Player: undefined
   History: undefined
-  WorkoutLog: { logId: string }
+  /** `fresh` makes it the summary of the workout that has just been saved. */
+  WorkoutLog: { logId: string, fresh?: boolean }
 
   MethodGuide: { method: Method }
   QuickTimer: { method?: Method } | undefined

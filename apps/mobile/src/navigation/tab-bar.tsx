@@ -1,13 +1,17 @@
 import { StyleSheet, View } from 'react-native'
 
+import { deferred } from '@/components/ui/deferred'
 import { Icon } from '@/components/ui/icon'
 import { Tappable } from '@/components/ui/tappable'
 import { Text } from '@/components/ui/text'
 import { COLUMN, SPACE } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
+import { useWorkoutStore } from '@/stores/workout-store'
 
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
+
+const WorkoutBar = deferred(async () => (await import('@/components/player/workout-bar')).WorkoutBar)
 
 const TABS = [
   { name: 'Plans', label: 'Plans', icon: 'barbell' },
@@ -25,8 +29,10 @@ const styles = StyleSheet.create({
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme()
   const current = state.routes[state.index]?.name
+  const isWorkingOut = useWorkoutStore(({ workout }) => workout !== undefined)
   return (
     <View style={{ backgroundColor: colors.card, paddingBottom: insets.bottom }}>
+      {isWorkingOut && <WorkoutBar />}
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, label, icon }) => {
           const selected = name === current

@@ -4,8 +4,10 @@ import { createAccountStore } from './account-store'
 
 import type { EffortRef } from '@workout-plan/core/timeline/steps'
 
+export type ExerciseSheet = 'guide' | 'note' | 'rest' | 'swap'
+
 export type PlayerSheet
-  = | { kind: 'guide' | 'note' | 'rest' | 'swap', itemId: string }
+  = | { kind: ExerciseSheet, itemId: string }
     | { kind: 'plates' | 'round', ref: EffortRef }
     | { kind: 'add' }
 
@@ -22,6 +24,16 @@ export const playerViewStore = createStore<PlayerView>(() => ({}))
 
 /** Whether the app was killed with the player open, so that the next launch goes back to it. */
 export const playerWasOpenStore = createAccountStore('player-open', false)
+
+export function setPlayerOpen(isOpen: boolean): void {
+  playerViewStore.setState({}, true)
+  try {
+    playerWasOpenStore.save(isOpen)
+  }
+  catch {
+    // After a sign-out, or on a full disk: the bar above the tabs still leads back to the workout.
+  }
+}
 
 export function showPlayerSheet(sheet: PlayerSheet | undefined): void {
   playerViewStore.setState({ sheet })

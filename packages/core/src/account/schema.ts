@@ -28,7 +28,7 @@ export const trainingSettingsSchema = z.object({
   /** Missing until the user says what their gym has; everything is assumed until then. */
   gear: z.array(z.enum(GEAR)).max(GEAR.length).optional(),
   /** Missing means the usual bar of the user's unit. */
-  barKg: numberField('Bar weight', { min: 0, max: 50 }, ' kg').optional(),
+  barKg: numberField('Bar weight', LIMITS.barKg, ' kg').optional(),
   exerciseNotes: z.record(idField, noteField),
   updatedAt: instantField,
 })

@@ -15,6 +15,7 @@ export const LIMITS = {
   rounds: { min: 1, max: 50 },
   daysPerWeek: { min: 1, max: 7 },
   loggedKg: { min: 0, max: 1000 },
+  barKg: { min: 0, max: 50 },
   loggedReps: { min: 0, max: 999 },
   bodyKg: { min: 25, max: 350 },
   bodyFatPct: { min: 2, max: 70 },

@@ -15,8 +15,14 @@ export function lastEffortAtMs({ startedAtMs, done, unconfirmed }: Workout): num
   return [...Object.values(done), ...unconfirmed].reduce((last, { atMs }) => Math.max(last, atMs), startedAtMs)
 }
 
-export function wasLeft(workout: Workout, wallMs: number): boolean {
-  return wallMs - lastEffortAtMs(workout) >= LEFT_AFTER_MS
+export function wasLeft(lastEffortMs: number, wallMs: number): boolean {
+  return wallMs - lastEffortMs >= LEFT_AFTER_MS
+}
+
+/** When the workout ends if it is finished now. One that was left ended with its last set or round. */
+export function endOf(workout: Workout, wallMs: number): number {
+  const lastMs = lastEffortAtMs(workout)
+  return wasLeft(lastMs, wallMs) ? lastMs : Math.max(lastMs, wallMs)
 }
 
 function setLogOf(workout: Workout, ref: EffortRef): SetLog[] {
@@ -39,18 +45,17 @@ function setLogOf(workout: Workout, ref: EffortRef): SetLog[] {
   }]
 }
 
-/** Nothing where no set is done. A workout that was left ends with its last set or round. */
+/** Nothing where no set is done. */
 export function logOf(workout: Workout, wallMs: number): WorkoutLog | undefined {
   const { id, planId, planName, sessionId, sessionName, localDate, loadPct } = workout
   const sets = stepsOf(workout.items).filter(isEffort).flatMap(step => setLogOf(workout, step))
   const { done, total } = tallyOf(workout)
-  const lastMs = lastEffortAtMs(workout)
   return sets.length === 0
     ? undefined
     : {
         ...{ id, planId, planName, sessionId, sessionName, localDate, loadPct, sets },
         startedAt: new Date(workout.startedAtMs).toISOString(),
-        endedAt: new Date(wasLeft(workout, wallMs) ? lastMs : Math.max(lastMs, wallMs)).toISOString(),
+        endedAt: new Date(endOf(workout, wallMs)).toISOString(),
         status: done > 0 && done === total ? 'completed' : 'partial',
         updatedAt: new Date(wallMs).toISOString(),
       }

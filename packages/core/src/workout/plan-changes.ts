@@ -1,5 +1,6 @@
 import { countOf } from '../model/labels'
 import { LIMITS } from '../model/limits'
+import { NO_PLAN_ID } from '../model/vocabulary'
 import { formatTarget } from '../plan/item-target'
 import { formatDuration } from '../units/duration'
 import { exerciseOf } from './workout'
@@ -11,6 +12,7 @@ import type { Workout, WorkoutItem } from './workout'
 export interface PlanChange {
   id: string
   label: string
+  removes?: boolean
   apply: (items: PlanItem[]) => PlanItem[]
 }
 
@@ -27,8 +29,9 @@ function changesOfItem(workout: Workout, planned: PlanItem, today: WorkoutItem):
   const { id, exerciseId, sets, restSec, reps, repsMax, workSec, rounds, tier, note } = today
   const plannedName = exerciseOf(workout, planned).name
   const { name } = exerciseOf(workout, today)
+  const remove: PlanChange['apply'] = items => items.filter(item => item.id !== id)
   if (today.skipped)
-    return [{ id: `skip/${id}`, label: `Remove ${plannedName}`, apply: items => items.filter(item => item.id !== id) }]
+    return [{ id: `skip/${id}`, label: `Remove ${plannedName}`, removes: true, apply: remove }]
   const target = workSec === planned.workSec ? {} : { reps, repsMax, workSec, rounds, tier }
   return [
     exerciseId !== planned.exerciseId
@@ -62,6 +65,18 @@ function reordering(workout: Workout): PlanChange[] {
     return items.map(item => todayIds.includes(item.id) ? moved.shift() ?? item : item)
   }
   return [{ id: 'order', label: 'Today’s order of exercises', apply }]
+}
+
+/** Says that an exercise differs from the plan, and that the plan itself is unchanged. */
+export function differenceFromPlan(workout: Workout, today: WorkoutItem): string | undefined {
+  const planned = workout.basis.planned.find(item => item.id === today.id)
+  if (workout.planId === NO_PLAN_ID || today.leadsUpTo || today.skipped)
+    return undefined
+  if (!planned)
+    return 'Added for today only'
+  if (planned.exerciseId !== today.exerciseId)
+    return `Today only, instead of ${exerciseOf(workout, planned).name}`
+  return planned.sets === today.sets ? undefined : `Today only: the plan has ${countOf(planned.sets, 'set')}`
 }
 
 export function planChangesOf(workout: Workout): PlanChange[] {

@@ -44,6 +44,10 @@ export function effortsOfItem(item: PlanItem): EffortRef[] {
   return Array.from({ length: item.sets }, (_, setIndex) => roundsOfSet(item, setIndex)).flat()
 }
 
+export function firstOpenOf(workout: Workout, item: PlanItem): EffortRef | undefined {
+  return effortsOfItem(item).find(ref => !isDone(workout, ref))
+}
+
 export function tallyOfItems(workout: Workout, items: readonly WorkoutItem[]): Tally {
   const efforts = items.flatMap(item => effortsOfItem(item).filter(ref => !item.skipped || isDone(workout, ref)))
   return { done: efforts.filter(ref => isDone(workout, ref)).length, total: efforts.length }

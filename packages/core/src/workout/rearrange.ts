@@ -1,13 +1,16 @@
+import { warmUpSets } from '../load/warm-up-sets'
 import { STRAIGHT_SETS } from '../methods/presets'
 import { LIMITS } from '../model/limits'
 import { groupsOf, takesTurns } from '../timeline/groups'
 import { effortKey } from '../timeline/steps'
 import { indexBriefings } from './begin'
-import { effortsOfItem, nextEffort } from './progress'
+import { effortsOfItem, nextEffort, tallyOfItems } from './progress'
+import { valuesOf } from './set-values'
 import { enterValues } from './sets'
-import { changeItem, itemOf } from './workout'
+import { changeItem, exerciseOf, itemOf } from './workout'
 
 import type { WarmUpSet } from '../load/warm-up-sets'
+import type { Gym } from '../load/weight-steps'
 import type { Briefing, Workout, WorkoutItem } from './workout'
 
 const HOLD = { sets: 3, workSec: 30, restSec: 60 }
@@ -109,6 +112,15 @@ export function addWarmUp(workout: Workout, liftId: string, sets: readonly WarmU
   )
 }
 
-export function hasWarmUp(workout: Workout, liftId: string): boolean {
+function hasWarmUp(workout: Workout, liftId: string): boolean {
   return workout.items.some(item => item.leadsUpTo === liftId && !item.skipped)
+}
+
+/** The warm-up sets on offer: for a heavy lift that is not yet begun and has none. */
+export function warmUpFor(workout: Workout, item: WorkoutItem, gym: Gym): WarmUpSet[] {
+  const isLift = item.role === 'main' && item.workSec === undefined
+  if (!isLift || hasWarmUp(workout, item.id) || tallyOfItems(workout, [item]).done > 0)
+    return []
+  const { loadKg = 0 } = valuesOf(workout, { itemId: item.id, setIndex: 0, round: 0 })
+  return warmUpSets(loadKg, exerciseOf(workout, item), gym)
 }

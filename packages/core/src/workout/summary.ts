@@ -1,3 +1,4 @@
+import { countOf } from '../model/labels'
 import { formatDuration } from '../units/duration'
 import { formatWeight, shownWeight } from '../units/weight'
 import { bestWeightKg, setsByExercise } from './totals'
@@ -12,8 +13,36 @@ export interface Gain {
   text: string
 }
 
-export function durationSecOf({ startedAt, endedAt }: Pick<WorkoutLog, 'startedAt' | 'endedAt'>): number {
-  return Math.max(0, Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / 1000))
+export interface ListedSet {
+  set: SetLog
+  /** Its place in the log. */
+  index: number
+  label: string
+}
+
+export interface ListedExercise {
+  exerciseId: string
+  exerciseName: string
+  sets: ListedSet[]
+}
+
+/** A workout's length: "48 min", "1 h 5 min". */
+export function formatMinutes({ startedAt, endedAt }: Pick<WorkoutLog, 'startedAt' | 'endedAt'>): string {
+  const minutes = Math.max(1, Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / 60_000))
+  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`
+}
+
+/** A log's sets by exercise, numbered as they were done. */
+export function listSets(log: WorkoutLog): ListedExercise[] {
+  return [...setsByExercise(log.sets)].map(([exerciseId, sets]) => {
+    const counts = { 'Warm-up': 0, 'Set': 0, 'Round': 0 }
+    const timedWord = sets.some(set => set.round) ? 'Round' : 'Set'
+    const listed = sets.map((set) => {
+      const word = set.role === 'warmup' ? 'Warm-up' : set.durationSec === undefined ? 'Set' : timedWord
+      return { set, index: log.sets.indexOf(set), label: `${word} ${++counts[word]}` }
+    })
+    return { exerciseId, exerciseName: sets[0]?.exerciseName ?? '', sets: listed }
+  })
 }
 
 /** A set in a few characters, as beside an input: "50 × 10", "−30 × 8", "12 reps", "16 × 45 s". */
@@ -21,14 +50,14 @@ export function formatSetShort({ weightKg, assistKg, reps, durationSec }: SetLog
   const load = assistKg ? `−${shownWeight(assistKg, unit)}` : weightKg && shownWeight(weightKg, unit)
   if (reps === undefined)
     return `${load ? `${load} × ` : ''}${formatDuration(durationSec ?? 0)}`
-  return load ? `${load} × ${reps}` : `${reps} ${reps === 1 ? 'rep' : 'reps'}`
+  return load ? `${load} × ${reps}` : countOf(reps, 'rep')
 }
 
 /** A set in full: "50 kg × 10", "8 reps, 30 kg assistance", "20 s, 12 reps". */
 export function formatSet(set: Pick<SetLog, 'weightKg' | 'assistKg' | 'reps' | 'durationSec'>, unit: Unit): string {
   const { weightKg, assistKg, reps, durationSec } = set
   const weight = weightKg ? formatWeight(weightKg, unit) : undefined
-  const count = reps === undefined ? undefined : `${reps} ${reps === 1 ? 'rep' : 'reps'}`
+  const count = reps === undefined ? undefined : countOf(reps, 'rep')
   return [
     durationSec !== undefined && formatDuration(durationSec),
     weight && count ? `${weight} × ${reps}` : weight ?? count,

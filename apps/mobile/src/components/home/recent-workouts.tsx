@@ -2,19 +2,20 @@ import { useNavigation } from '@react-navigation/native'
 
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
-import { ListRow } from '@/components/ui/list-row'
+import { deferred } from '@/components/ui/deferred'
 import { SectionTitle } from '@/components/ui/section-title'
 import { Text } from '@/components/ui/text'
-import { latestLogs } from '@/db/logs'
-import { useStored } from '@/hooks/queries/use-stored'
+import { useLatestLogs } from '@/hooks/queries/use-logs'
 
 import type { ReactElement } from 'react'
+
+const LogRow = deferred(async () => (await import('@/components/history/log-row')).LogRow)
 
 const RECENT_COUNT = 3
 
 export function RecentWorkouts(): ReactElement | null {
   const navigation = useNavigation()
-  const logs = useStored(['logs', 'recent'], on => latestLogs(on, RECENT_COUNT))
+  const logs = useLatestLogs(RECENT_COUNT)
   if (!logs)
     return null
   return (
@@ -34,14 +35,7 @@ export function RecentWorkouts(): ReactElement | null {
       {logs.length === 0 && (
         <Card><Text variant="small" color="secondary">Finish a workout and it shows here.</Text></Card>
       )}
-      {logs.map(log => (
-        <ListRow
-          key={log.id}
-          label={log.sessionName}
-          hint={log.localDate}
-          onPress={() => navigation.navigate('WorkoutLog', { logId: log.id })}
-        />
-      ))}
+      {logs.map(log => <LogRow key={log.id} log={log} />)}
     </>
   )
 }

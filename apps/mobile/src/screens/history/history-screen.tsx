@@ -1,7 +1,38 @@
-import { Screen } from '@/components/ui/screen'
+import { FlashList } from '@shopify/flash-list'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { LogRow } from '@/components/history/log-row'
+import { EmptyState } from '@/components/ui/empty-state'
+import { Screen, ScreenTitle } from '@/components/ui/screen'
+import { Skeleton } from '@/components/ui/skeleton'
+import { SPACE } from '@/config/tokens'
+import { useLatestLogs } from '@/hooks/queries/use-logs'
 
 import type { ReactElement } from 'react'
 
+const FIRST_PAGE = 40
+
+const styles = StyleSheet.create({ spaced: { paddingBottom: SPACE.md } })
+
 export function HistoryScreen(): ReactElement {
-  return <Screen title="History" back>{null}</Screen>
+  const insets = useSafeAreaInsets()
+  const [limit, setLimit] = useState(FIRST_PAGE)
+  const logs = useLatestLogs(limit)
+  return (
+    <Screen back scroll={false}>
+      <FlashList
+        data={logs}
+        keyExtractor={log => log.id}
+        renderItem={({ item }) => <View style={styles.spaced}><LogRow log={item} /></View>}
+        contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg + insets.bottom }}
+        ListHeaderComponent={<View style={styles.spaced}><ScreenTitle title="History" /></View>}
+        ListEmptyComponent={logs
+          ? <EmptyState icon="time-outline" title="No workouts yet" hint="Finish one and it shows here." />
+          : <Skeleton heights={[94, 94, 94]} />}
+        onEndReached={() => logs?.length === limit && setLimit(limit * 2)}
+      />
+    </Screen>
+  )
 }

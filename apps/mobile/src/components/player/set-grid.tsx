@@ -1,0 +1,110 @@
+import { StyleSheet, View } from 'react-native'
+
+import { Icon } from '@/components/ui/icon'
+import { NumberInput } from '@/components/ui/input'
+import { Tappable } from '@/components/ui/tappable'
+import { Text } from '@/components/ui/text'
+import { FONTS, RADIUS, SPACE, TOUCH_SIZE } from '@/config/tokens'
+import { useTheme } from '@/hooks/use-theme'
+
+import { Stepper } from './stepper'
+
+import type { SetInputs } from './use-set-inputs'
+import type { SetField } from '@workout-plan/core/workout/set-fields'
+import type { ReactElement } from 'react'
+
+export const grid = StyleSheet.create({
+  set: { borderRadius: RADIUS.lg, padding: SPACE.xs, gap: SPACE.xs },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  // Large text leaves no room beside the inputs, so the set's number and last time get a line above them.
+  wrapped: { flexWrap: 'wrap' },
+  ownLine: { flexBasis: '100%' },
+  lead: { flexGrow: 3, flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  field: { flexGrow: 2, flexBasis: 0 },
+  number: { minWidth: 26, flexShrink: 0 },
+  tick: { width: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.lg },
+})
+
+const styles = StyleSheet.create({
+  headings: { paddingHorizontal: SPACE.xs },
+  input: { fontFamily: FONTS.medium, paddingHorizontal: 0 },
+  logged: { backgroundColor: 'transparent' },
+})
+
+export function SetHeadings({ fields }: { fields: readonly SetField[] }): ReactElement {
+  const { largeText } = useTheme()
+  return (
+    <View aria-hidden style={[grid.line, styles.headings]}>
+      {!largeText && (
+        <View style={grid.lead}>
+          <Text variant="caption" color="muted" center style={grid.number}>Set</Text>
+          <Text variant="caption" color="muted">Last</Text>
+        </View>
+      )}
+      {fields.map(({ name, heading }) => (
+        <Text key={name} variant="caption" color="muted" center style={grid.field}>{heading}</Text>
+      ))}
+      <View style={grid.tick} />
+    </View>
+  )
+}
+
+interface SetInputProps {
+  field: SetField
+  setName: string
+  inputs: SetInputs
+  done: boolean
+}
+
+export function SetInput({ field, setName, inputs, done }: SetInputProps): ReactElement {
+  return (
+    <NumberInput
+      label={`${field.label}, ${setName}`}
+      style={[grid.field, styles.input, done && styles.logged]}
+      {...inputs.propsOf(field)}
+    />
+  )
+}
+
+interface SetSteppersProps extends Pick<SetInputProps, 'setName' | 'inputs'> {
+  fields: readonly SetField[]
+  unit: string
+}
+
+export function SetSteppers({ fields, setName, inputs, unit }: SetSteppersProps): ReactElement {
+  return (
+    <View style={grid.line}>
+      {fields.map(field => (
+        <Stepper
+          key={field.name}
+          name={`${field.label.toLowerCase()}, ${setName}`}
+          caption={field.whole ? 'reps' : unit}
+          onStep={direction => inputs.step(field, direction)}
+        />
+      ))}
+    </View>
+  )
+}
+
+interface SetTickProps {
+  setName: string
+  done: boolean
+  isNext: boolean
+  onPress: () => void
+}
+
+export function SetTick({ setName, done, isNext, onPress }: SetTickProps): ReactElement {
+  const { colors } = useTheme()
+  const open = isNext ? { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentTint } : undefined
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={done}
+      label={setName}
+      onPress={onPress}
+      style={[grid.tick, { backgroundColor: done ? colors.successFill : colors.input }, !done && open]}
+    >
+      <Icon name="checkmark" size={24} color={done ? 'onFill' : isNext ? 'accent' : 'muted'} />
+    </Tappable>
+  )
+}
