@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/chip'
 import { Row } from '@/components/ui/layout'
 
 import type { Filtering } from '@/hooks/use-finder'
-import type { FilterKey } from '@workout-plan/core/finder/filters'
+import type { FilterKey, PlanFilters } from '@workout-plan/core/finder/filters'
 import type { ReactElement } from 'react'
 
 export const CHOICE_FILTERS = ['goal', 'level', 'days', 'method', 'maxMinutes', 'kit', 'focus'] as const
@@ -21,6 +21,21 @@ interface FilterProps<Key = FilterKey> {
   filtering: Filtering
 }
 
+interface OptionProps {
+  name: FilterKey
+  value: PlanFilters[FilterKey]
+  count: number
+  selected: boolean
+  onChange: (change: PlanFilters) => void
+}
+
+// A component of its own, so that a change renders only the two chips that it concerns.
+function Option({ name, value, count, selected, onChange }: OptionProps): ReactElement {
+  const label = value === undefined ? 'Any' : optionLabel(name, value)
+  const choose = (): void => onChange({ [name]: value })
+  return <Chip role="radio" label={label} count={count} selected={selected} onPress={choose} />
+}
+
 /** The options of one filter, each with the number of plans that it leaves. */
 export function FilterOptions({ name, filtering }: FilterProps): ReactElement {
   const { filters, seeker, count, change } = filtering
@@ -30,23 +45,18 @@ export function FilterOptions({ name, filtering }: FilterProps): ReactElement {
   return (
     <>
       <Row role="radiogroup" aria-label={FILTER_LABELS[name]} wrap style={styles.chips}>
-        <Chip
-          role="radio"
-          label="Any"
-          count={any}
-          selected={filters[name] === undefined}
-          onPress={() => change({ [name]: undefined })}
-        />
-        {options.map(({ value, count: left }) => (
-          <Chip
-            key={String(value)}
-            role="radio"
-            label={optionLabel(name, value)}
-            count={value === 'mine' && gearUnknown ? undefined : left}
-            selected={filters[name] === value}
-            onPress={() => value === 'mine' && gearUnknown ? setEditsGear(true) : change({ [name]: value })}
-          />
-        ))}
+        {[{ value: undefined, count: any }, ...options].map(({ value, count: left }) => value === 'mine' && gearUnknown
+          ? <Chip key={value} role="radio" label={optionLabel(name, value)} onPress={() => setEditsGear(true)} />
+          : (
+              <Option
+                key={`${value}`}
+                name={name}
+                value={value}
+                count={left}
+                selected={filters[name] === value}
+                onChange={change}
+              />
+            ))}
       </Row>
       {name === 'kit' && !gearUnknown && (
         <Row>
@@ -65,13 +75,14 @@ export function FilterOptions({ name, filtering }: FilterProps): ReactElement {
 }
 
 export function FilterSwitch({ name, filtering }: FilterProps<typeof SWITCH_FILTERS[number]>): ReactElement {
-  const on = filtering.filters[name] === true
+  const { filters, count, change } = filtering
+  const on = filters[name] === true
   return (
     <Chip
       label={FILTER_LABELS[name]}
-      count={filtering.count(name).options[0]?.count}
+      count={count(name).options[0]?.count}
       selected={on}
-      onPress={() => filtering.change({ [name]: on ? undefined : true })}
+      onPress={() => change({ [name]: on ? undefined : true })}
     />
   )
 }

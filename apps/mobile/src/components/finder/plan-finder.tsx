@@ -65,7 +65,12 @@ export function PlanFinder({ catalogue, seeker }: { catalogue: PlanSummary[], se
         <Row>
           <BackButton />
           <Stack grow>
-            <SearchField label="Search plans" placeholder="Search" value={finder.query} onChangeText={finder.setQuery} />
+            <SearchField
+              label="Search plans"
+              placeholder="Search"
+              value={finder.query}
+              onChangeText={finder.setQuery}
+            />
           </Stack>
           <IconButton
             label={`All filters, ${activeKeys(finder.filters).length} on`}
@@ -87,7 +92,7 @@ export function PlanFinder({ catalogue, seeker }: { catalogue: PlanSummary[], se
       <FlashList
         testID="plan-list"
         data={resultRows(finder)}
-        extraData={comparing}
+        drawDistance={120}
         maintainVisibleContentPosition={KEEP_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
