@@ -4,7 +4,7 @@ import { build } from 'esbuild'
 
 import manifest from '../package.json' with { type: 'json' }
 
-// Everything but the root's own dependencies, which hold WebAssembly or native code, goes into one file.
+// Everything but the root's own dependencies, which hold binary files, goes into one file.
 await build({
   absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
   entryPoints: ['apps/server/src/cli/main.ts'],

@@ -9,6 +9,7 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import { sendError } from './http/errors'
 import { accountRoutes } from './modules/account/routes'
 import { authorizeRoutes } from './modules/auth/authorize-routes'
+import { fontRoutes } from './modules/auth/pages/font-routes'
 import { resetRoutes } from './modules/auth/reset-routes'
 import { tokenRoutes } from './modules/auth/token-routes'
 import { backupRoutes } from './modules/backup/routes'
@@ -23,6 +24,7 @@ import type { FastifyInstance } from 'fastify'
 const BEARER = { type: 'http', scheme: 'bearer' } as const
 const MODULES = [
   authorizeRoutes,
+  fontRoutes,
   tokenRoutes,
   resetRoutes,
   accountRoutes,

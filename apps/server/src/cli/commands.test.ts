@@ -90,7 +90,7 @@ describe('publish', () => {
     await publish({ 'plans/short-plan.yaml': PLAN, 'articles/cafe.md': ARTICLE, 'articles/cup.png': PICTURE })
     const asWindows = text => `\uFEFF${text.normalize('NFD').replaceAll('\n', '\r\n')}`
     const output = await publish({
-      'Plans/Short Plan.YML': asWindows(`${PLAN.replace('build_muscle', 'Build muscle')}phases:\n`),
+      'Plans/Short Plan.YML': asWindows(`${PLAN.replace('build_muscle', 'Build muscle').replace('90', '"90"')}phases:\n`),
       'articles/cafe.md': asWindows(ARTICLE.replace('title', 'Title')),
       'articles/cup.png': PICTURE,
       'Plans/Thumbs.db': '',

@@ -11,7 +11,7 @@ const dateField = z.union([
 ], DATE_MESSAGE).transform(instant => new Date(instant).toISOString())
 
 const frontMatterSchema = z.strictObject({
-  title: z.string('Give the article a title'),
+  title: z.union([z.string(), z.number().transform(String)], 'Give the article a title'),
   date: dateField.optional(),
   image: z.string().optional(),
 })

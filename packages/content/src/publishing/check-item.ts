@@ -3,19 +3,15 @@ import { newsArticleSchema } from '@workout-plan/core/news/schema'
 import { expertPlanSchema } from '@workout-plan/core/plan/schema'
 import { z } from 'zod'
 
-import { completeExercise, completePlan, tidyChoices } from './complete-fields'
-import { isFields } from './publication'
+import { completeExercise, completePlan } from './complete-fields'
+import { parseTyped, refuse } from './parse-typed'
 
+import type { Fault } from './parse-typed'
 import type { Fields, PublicationItem } from './publication'
 import type { ExerciseLibrary } from '@workout-plan/core/exercise/library'
 import type { Exercise } from '@workout-plan/core/exercise/schema'
 import type { NewsArticle } from '@workout-plan/core/news/schema'
 import type { ExpertPlan } from '@workout-plan/core/plan/schema'
-
-interface Fault {
-  path: PropertyKey[]
-  message: string
-}
 
 function addressField(missing: string): z.ZodString {
   return z.string(missing).max(2000).regex(/^(?:https:\/\/|\/media\/)\S+$/, `${missing}, or give an https:// address`)
@@ -27,38 +23,12 @@ const publishedExerciseSchema = exerciseSchema.omit({ retired: true }).extend({
 })
 const publishedArticleSchema = newsArticleSchema.extend({ imageUrl: addressField('Name a picture under `image`') })
 
-function refuse(faults: Fault[]): void {
-  if (faults.length > 0)
-    throw new z.ZodRealError(faults.map(fault => ({ code: 'custom', ...fault })))
-}
-
-/** The schemas drop fields that they do not know, which here would hide a typing mistake. */
-function unknownFields(schema: z.core.$ZodType, value: unknown, path: PropertyKey[] = []): Fault[] {
-  if (schema instanceof z.ZodOptional)
-    return unknownFields(schema.unwrap(), value, path)
-  if (schema instanceof z.ZodArray && Array.isArray(value))
-    return value.flatMap((element, index) => unknownFields(schema.element, element, [...path, index]))
-  if (!(schema instanceof z.ZodObject) || !isFields(value))
-    return []
-  return Object.entries(value).flatMap(([name, field]) => Object.hasOwn(schema.shape, name)
-    ? unknownFields(schema.shape[name] as z.ZodType, field, [...path, name])
-    : [{ path: [...path, name], message: 'There is no such field' }])
-}
-
-function parseStrictly<Output>(schema: z.ZodType<Output>, fields: Fields): Output {
-  const { data, error } = schema.safeParse(fields, {
-    error: ({ input }) => input === undefined ? 'Missing' : undefined,
-  })
-  refuse([...unknownFields(schema, fields), ...error?.issues ?? []])
-  return data as Output
-}
-
 /** A file need only hold the fields that change. */
 function merged({ id, fields }: PublicationItem, current: Fields = {}): Fields {
   if (fields.id !== undefined && fields.id !== id)
     refuse([{ path: ['id'], message: `The file’s name makes the id “${id}”; remove this field or rename the file` }])
   const { retired: _retired, ...kept } = current
-  return { ...kept, ...tidyChoices(fields) as Fields, id }
+  return { ...kept, ...fields, id }
 }
 
 function planFaults(plan: ExpertPlan, library: ExerciseLibrary): Fault[] {
@@ -92,7 +62,7 @@ function planFaults(plan: ExpertPlan, library: ExerciseLibrary): Fault[] {
 
 export function checkPlan(item: PublicationItem, current: Fields | undefined, library: ExerciseLibrary): ExpertPlan {
   const { daysPerWeek: _days, ...kept } = current ?? {}
-  const plan = parseStrictly(expertPlanSchema, completePlan(merged(item, kept)))
+  const plan = parseTyped(expertPlanSchema, completePlan(merged(item, kept)))
   refuse(planFaults(plan, library))
   return plan
 }
@@ -100,9 +70,9 @@ export function checkPlan(item: PublicationItem, current: Fields | undefined, li
 export function checkExercise(item: PublicationItem, current?: Fields): Exercise {
   if (!current && Object.keys(item.fields).every(name => name.endsWith('Url')))
     throw new Error(`No exercise has the id “${item.id}”. Rename the file, or add ${item.id}.yaml for a new one`)
-  return parseStrictly(publishedExerciseSchema, completeExercise(merged(item, current)))
+  return parseTyped(publishedExerciseSchema, completeExercise(merged(item, current)))
 }
 
 export function checkArticle(item: PublicationItem, current: Fields | undefined, nowMs: number): NewsArticle {
-  return parseStrictly(publishedArticleSchema, { publishedAt: new Date(nowMs).toISOString(), ...merged(item, current) })
+  return parseTyped(publishedArticleSchema, { publishedAt: new Date(nowMs).toISOString(), ...merged(item, current) })
 }

@@ -12,6 +12,8 @@ function messagesOf(cause: unknown): string[] {
   if (cause instanceof z.ZodError)
     return cause.issues.map(describeIssue)
   if (cause instanceof YAMLParseError) {
+    if (cause.code === 'MULTIPLE_DOCS')
+      return ['Give each plan or exercise a file of its own']
     const hint = cause.code === 'BLOCK_AS_IMPLICIT_KEY' ? '. Check the indent, and put text with a colon in quotes' : ''
     return [cause.message.replace(/:\n.*/s, '') + hint]
   }

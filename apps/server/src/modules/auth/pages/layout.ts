@@ -34,6 +34,7 @@ const POLICY = [
   `default-src 'none'`,
   `style-src ${allow(PAGE_STYLE)}`,
   `script-src ${allow(REVEAL_SCRIPT)}`,
+  `font-src 'self'`,
   `img-src data:`,
   `base-uri 'none'`,
   `frame-ancestors 'none'`,

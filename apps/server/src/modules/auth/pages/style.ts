@@ -1,5 +1,8 @@
+export const FONT_PATH = '/auth/inter.woff2'
+
 /** The app's colours, spacing and shapes. */
 export const PAGE_STYLE = `
+@font-face { font-family: Inter; font-weight: 100 900; font-display: swap; src: url(${FONT_PATH}) }
 :root { color-scheme: light dark; --ground: #F4F4F5; --card: #FFFFFF; --line: #8E8E98; --text: #09090B;
   --secondary: #52525B; --accent: #1D4ED8; --danger: #B91C1C }
 @media (prefers-color-scheme: dark) {
