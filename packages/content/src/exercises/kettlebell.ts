@@ -55,6 +55,7 @@ export const KETTLEBELL = defineExercises({ equipment: 'kettlebell' }, {
     aliases: ['KB row'],
     pattern: 'horizontal_pull',
     muscles: ['back', 'biceps'],
+    intervalSafe: true,
     perSide: true,
     cues: [
       'Take a long stance with the bell hanging inside your front foot.',

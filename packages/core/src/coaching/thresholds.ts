@@ -52,7 +52,7 @@ export interface Dose {
   isHatfield: boolean
 }
 
-/** Weekly sets for each major muscle. */
+/** Weekly sets for each major muscle. Indirect sets count towards the least, but not towards the most. */
 export function weeklySetRange({ goal, level, liftingDays, isHatfield }: Dose): Range {
   if (liftingDays <= 1)
     return { ...GENERAL_SETS, min: MIN_ONE_DAY_SETS }

@@ -82,12 +82,13 @@ function volume(week: Week, areas: Areas): Finding[] {
   const liftingDays = countDays(week, 'lifting')
   const range = weeklySetRange({ ...week, liftingDays, isHatfield: week.method === 'hatfield' })
   const low = MAJOR_AREAS.filter(area => areas[area].days > 0 && areas[area].sets < range.min)
-  const high = MAJOR_AREAS.filter(area => areas[area].sets > range.max)
-  const counted = (list: Area[]): string => areaWords(list, area => ` (${areas[area].sets})`)
+  const high = MAJOR_AREAS.filter(area => areas[area].directSets > range.max)
+  const counted = (list: Area[], count: keyof MuscleWeek): string =>
+    areaWords(list, area => ` (${areas[area][count]})`)
   const aim = `For ${AIMS[week.goal]}, aim for ${spanOf(range)}.`
   return [
-    ...flag(low.length > 0, 'too-few-sets', `Few sets a week for your ${counted(low)}. ${aim}`),
-    ...flag(high.length > 0, 'too-many-sets', `A lot of sets a week for your ${counted(high)}. ${aim}`),
+    ...flag(low.length > 0, 'too-few-sets', `Few sets a week for your ${counted(low, 'sets')}. ${aim}`),
+    ...flag(high.length > 0, 'too-many-sets', `Many direct sets for your ${counted(high, 'directSets')}. ${aim}`),
   ]
 }
 

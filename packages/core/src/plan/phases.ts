@@ -7,7 +7,7 @@ import type { Range } from '../model/limits'
 import type { Block } from '../timeline/groups'
 import type { Phase, PlanItem, PlanSession } from './schema'
 
-const LEAD_LIFTS = 2
+export const LEAD_LIFTS = 2
 /** A rest this short is the walk to the next exercise, so no phase changes it. */
 const CHANGEOVER_SEC = 15
 /** Rounds longer than this, as in 4 × 4 min, are so demanding that a phase adds one at most. */
@@ -52,9 +52,12 @@ function progressSets(item: PlanItem, phase: Phase): PlanItem {
   }
 }
 
+export function isLongRound({ workSec = 0, restSec }: Pick<PlanItem, 'workSec' | 'restSec'>): boolean {
+  return workSec + restSec > LONG_ROUND_SEC
+}
+
 function progressRounds(item: PlanItem, { items }: Block, phase: Phase): PlanItem {
-  const isLong = (item.workSec ?? 0) + item.restSec > LONG_ROUND_SEC
-  const added = Math.min(phase.rounds ?? 0, isLong ? 1 : Infinity)
+  const added = Math.min(phase.rounds ?? 0, isLongRound(item) ? 1 : Infinity)
   const share = Math.ceil((added - items.indexOf(item)) / items.length)
   return { ...item, rounds: clampTo(LIMITS.rounds, roundsOf(item) + share) }
 }

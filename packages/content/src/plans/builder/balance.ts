@@ -2,6 +2,7 @@ import { PULL_TO_PUSH, weeklySetRange } from '@workout-plan/core/coaching/thresh
 import { PULLING, PUSHING } from '@workout-plan/core/coaching/week-rules'
 import { areaOf, MAJOR_AREAS, sharesOf } from '@workout-plan/core/coaching/weekly-sets'
 import { isIntervalMethod } from '@workout-plan/core/methods/presets'
+import { LEAD_LIFTS } from '@workout-plan/core/plan/phases'
 
 import { swingOf } from './draft'
 
@@ -11,9 +12,8 @@ import type { Range } from '@workout-plan/core/model/limits'
 import type { Method } from '@workout-plan/core/model/vocabulary'
 
 const MIN_SETS = 2
-const LEAD_LIFTS = 2
 
-/** Sets for each major area, then pulling's lead over the share of pushing that it has to match. */
+/** Each major area's sets, then its direct sets, then how far pulling is ahead of the share that it must reach. */
 type Tally = number[]
 
 interface Dial {
@@ -29,16 +29,17 @@ interface Dial {
 function tallyOf(exercise: Exercise, pullShare: number): Tally {
   if (exercise.pattern === 'cardio' || exercise.pattern === 'mobility')
     return []
-  const shares = sharesOf(exercise, areaOf)
+  const sharesByArea = sharesOf(exercise, areaOf)
+  const shares = MAJOR_AREAS.map(area => sharesByArea.get(area) ?? 0)
   const pullLead = Number(PULLING.includes(exercise.pattern)) - pullShare * Number(PUSHING.includes(exercise.pattern))
-  return [...MAJOR_AREAS.map(area => shares.get(area) ?? 0), pullLead]
+  return [...shares, ...shares.map(Math.floor), pullLead]
 }
 
 function plus(tally: Tally, other: Tally, times = 1): Tally {
   return tally.map((value, index) => value + (other[index] ?? 0) * times)
 }
 
-const NOTHING: Tally = [...MAJOR_AREAS.map(() => 0), 0]
+const NOTHING: Tally = [...MAJOR_AREAS.flatMap(() => [0, 0]), 0]
 
 function dialsOf({ blocks }: DraftSession, pullShare: number, context: PlanContext): Dial[] {
   let liftsBefore = 0
@@ -68,7 +69,7 @@ function turn({ first, hardest }: Week, dial: Dial, sets: number): Week {
 /** How many sets the week is out by, in its first phase or its hardest. */
 function excess({ first, hardest }: Week, { min, max }: Range): number {
   const volume = MAJOR_AREAS.reduce((sum, _, index) =>
-    sum + Math.max(0, min - (first[index] ?? 0)) + Math.max(0, (hardest[index] ?? 0) - max), 0)
+    sum + Math.max(0, min - (first[index] ?? 0)) + Math.max(0, (hardest[MAJOR_AREAS.length + index] ?? 0) - max), 0)
   return volume + Math.max(0, -(first.at(-1) ?? 0), -(hardest.at(-1) ?? 0))
 }
 

@@ -75,6 +75,14 @@ function rampUp(session: DraftSession): DraftItem[] {
   return [{ exercise: first.exercise, sets: isHeavy ? 2 : 1, reps: first.tier ? 5 : 8, restSec: 45, note }]
 }
 
+/** The warm-up prepares the first lift. Each later barbell or heavy lift asks for a lighter set of its own. */
+export function withRampNote(item: DraftItem, session: DraftSession): DraftItem {
+  const { exercise, tier } = item
+  const isBig = tier ? tier === 'heavy' : exercise.compound && exercise.equipment === 'barbell'
+  const isPrepared = rampUp(session)[0]?.exercise === exercise
+  return isBig && !isPrepared ? { ...item, note: 'Do a lighter set first.' } : item
+}
+
 export function warmUp(session: DraftSession, context: PlanContext): DraftItem[] {
   if (!session.method)
     return []

@@ -4,7 +4,7 @@ import { isIntervalMethod } from '@workout-plan/core/methods/presets'
 
 import { KITS } from '../parts/kits'
 import { balanceWeek } from './balance'
-import { coolDown, warmUp } from './bookends'
+import { coolDown, warmUp, withRampNote } from './bookends'
 import { phasesOf, stagesOf } from './phases'
 import { createPicker } from './picker'
 import { draftWeek, methodOf, readWeek } from './week'
@@ -40,7 +40,7 @@ function finishSession(planId: string, draft: DraftSession, order: number, conte
   warmUp(draft, context).forEach(item => add(item, 'warmup'))
   draft.blocks.forEach(({ method, items: members }, index) => {
     const block = method === 'classic' ? undefined : { id: `${prefix}-block-${index}`, method }
-    members.forEach(item => add(item, 'main', block))
+    members.forEach(item => add(withRampNote(item, draft), 'main', block))
   })
   coolDown(draft, context).forEach(item => add(item, 'cooldown'))
   return { id, name: draft.name, order, kind: kindOf(draft), day: draft.day, items }

@@ -1,9 +1,12 @@
-import { pairingFault } from '@workout-plan/core/coaching/method-rules'
+import { pairingFault, shareMuscle } from '@workout-plan/core/coaching/method-rules'
+import { GOAL_REPS } from '@workout-plan/core/coaching/thresholds'
 import { tierPrescription } from '@workout-plan/core/methods/blocks'
 import { HATFIELD_TIERS } from '@workout-plan/core/model/vocabulary'
 import { HATFIELD_RECIPES } from '@workout-plan/core/plan/hatfield'
+import { LEAD_LIFTS } from '@workout-plan/core/plan/phases'
 
 import { HATFIELD_BLOCKS } from '../parts/lifting-sessions'
+import { FOR_FEW_REPS } from '../parts/movements'
 import { swingOf } from './draft'
 import { mostSets, prescribe, startingSets } from './prescribe'
 
@@ -14,18 +17,25 @@ import type { Place } from './prescribe'
 import type { Exercise } from '@workout-plan/core/exercise/schema'
 
 const MAX_SPINE_LOADERS = 2
-const LEAD_LIFTS = 2
+const LONG_SET_REPS = 10
 const CHANGEOVER_SEC = 15
 const PAIR_REST_SEC = { short: 60, usual: 75, muscleBuilding: 90, afterBarbell: 120 }
 
 type Choose = (movement: Movement, fits?: (exercise: Exercise) => boolean) => Exercise | undefined
+
+/** Presses are left out of the count: they tire the lower back far less than squats, hinges and rows. */
+function sparesTheBack(exercise: Exercise, taken: readonly Exercise[]): boolean {
+  const strains = ({ loadsSpine, pattern }: Exercise): boolean => loadsSpine && pattern !== 'vertical_push'
+  const allowed = exercise.pattern === 'horizontal_pull' ? 1 : MAX_SPINE_LOADERS
+  return !strains(exercise) || taken.filter(strains).length < allowed
+}
 
 /** No exercise twice, no compound lift after its muscle's isolation, and no lower back worked all session. */
 function sessionChooser({ picker }: PlanContext): Choose {
   const taken: Exercise[] = []
   const follows = (exercise: Exercise): boolean => !taken.includes(exercise)
     && !(exercise.compound && taken.some(earlier => !earlier.compound && earlier.muscleGroup === exercise.muscleGroup))
-    && !(exercise.loadsSpine && taken.filter(earlier => earlier.loadsSpine).length >= MAX_SPINE_LOADERS)
+    && sparesTheBack(exercise, taken)
   return (movement, fits = () => true) => {
     const chosen = picker.pick(movement, exercise => follows(exercise) && fits(exercise))
     if (chosen)
@@ -61,9 +71,11 @@ function pairRest(pair: readonly Exercise[], { isBrief }: Place, context: PlanCo
   return Math.max(least, context.goal === 'build_muscle' ? PAIR_REST_SEC.muscleBuilding : PAIR_REST_SEC.usual)
 }
 
-/** One barbell is all that anyone can claim in a busy gym. */
+/** One barbell is all that anyone can claim in a busy gym, and nobody can hang from a bar straight after a deadlift. */
 function makesPair(first: Exercise, second: Exercise): boolean {
-  return !pairingFault(first, second) && !(first.needs.includes('barbell') && second.needs.includes('barbell'))
+  const needsTwoBars = first.needs.includes('barbell') && second.needs.includes('barbell')
+  const tiresTheGrip = first.pattern === 'hinge' && second.needs.includes('pullup_bar')
+  return !pairingFault(first, second) && !needsTwoBars && !tiresTheGrip
 }
 
 function superset([one, other]: Pair, place: Place, choose: Choose, context: PlanContext): DraftBlock[] {
@@ -81,11 +93,27 @@ function superset([one, other]: Pair, place: Place, choose: Choose, context: Pla
   return [{ method: 'supersets', items, maxSets: mostSets(place, context) }]
 }
 
+/** Three lifts for one muscle get 3, 3 and 2 sets, which leaves a phase room to add to the first two. */
+function withinSessionLimit(block: DraftBlock, blocks: readonly DraftBlock[]): DraftBlock {
+  const [item] = block.items
+  if (block.method !== 'classic' || !item)
+    return block
+  const sharing = blocks.filter(other => other.items.some(({ exercise }) => shareMuscle(exercise, item.exercise)))
+  if (sharing.length < 3)
+    return block
+  const maxSets = Math.min(block.maxSets ?? Infinity, sharing.indexOf(block) < LEAD_LIFTS ? 3 : 2)
+  return { ...block, maxSets, items: [{ ...item, sets: Math.min(item.sets, maxSets) }] }
+}
+
 export function liftingBlocks(session: LiftingSession, context: PlanContext): DraftBlock[] {
-  const choose = sessionChooser(context)
-  const blocks = (session.hatfield ?? []).map(muscle => hatfieldBlock(muscle, choose))
+  const chooseAny = sessionChooser(context)
+  const blocks = (session.hatfield ?? []).map(muscle => hatfieldBlock(muscle, chooseAny))
+  const hasLongSets = GOAL_REPS[context.goal].min >= LONG_SET_REPS
+  const choose: Choose = (movement, fits = () => true) =>
+    chooseAny(movement, exercise => fits(exercise) && !(hasLongSets && FOR_FEW_REPS.includes(exercise.id)))
   for (const lift of session.lifts) {
-    const place = { isLead: blocks.flatMap(block => block.items).length < LEAD_LIFTS, isBrief: session.brief ?? false }
+    const isLead = blocks.flatMap(block => block.items).length < LEAD_LIFTS
+    const place = { isLead, isBrief: session.brief ?? false, followsTiers: session.method === 'hatfield' }
     if (typeof lift !== 'string') {
       blocks.push(...superset(lift, place, choose, context))
       continue
@@ -94,5 +122,5 @@ export function liftingBlocks(session: LiftingSession, context: PlanContext): Dr
     if (exercise)
       blocks.push(straightSets(exercise, place, context))
   }
-  return blocks
+  return blocks.map(block => withinSessionLimit(block, blocks))
 }

@@ -1,5 +1,6 @@
 import { isIntervalMethod } from '@workout-plan/core/methods/presets'
 import { countOf } from '@workout-plan/core/model/labels'
+import { isLongRound } from '@workout-plan/core/plan/phases'
 
 import { CALENDARS, PROGRESSIONS } from '../parts/progressions'
 
@@ -41,8 +42,8 @@ interface Effect {
   say: (change: number) => string
 }
 
-function isStraight({ method, maxSets }: DraftBlock): boolean {
-  return maxSets !== undefined && method !== 'circuit'
+function isStraight({ maxSets }: DraftBlock): boolean {
+  return maxSets !== undefined
 }
 
 function isCircuit({ method }: DraftBlock): boolean {
@@ -53,20 +54,30 @@ function isLoaded({ items }: DraftBlock): boolean {
   return items.some(({ exercise }) => exercise.loadKind === 'external')
 }
 
-function takesMoreRounds({ method, items }: DraftBlock, before: number): boolean {
-  return method === 'hiit' && (before === 0 || items.every(({ workSec = 0, restSec }) => workSec + restSec <= 120))
+function isHiit({ method, items }: DraftBlock, length: 'short' | 'long'): boolean {
+  return method === 'hiit' && items.every(isLongRound) === (length === 'long')
 }
 
 const EFFECTS: readonly Effect[] = [
+  { lever: 'loadPct', touches: isLoaded, say: change => `Aim for about ${change} % more weight.` },
   { lever: 'sets', touches: isCircuit, say: () => 'Circuits gain a lap.' },
   { lever: 'sets', touches: isStraight, say: () => 'Every lift gains a set.' },
   { lever: 'leadSets', touches: isStraight, say: () => 'The first two lifts of a session gain a set.' },
-  { lever: 'blocks', touches: block => block.method === 'tabata', say: () => 'The first Tabata comes twice.' },
-  { lever: 'rounds', touches: takesMoreRounds, say: () => 'The intervals go on for longer.' },
+  { lever: 'blocks', touches: block => block.method === 'tabata', say: () => 'One Tabata block is repeated.' },
+  {
+    lever: 'rounds',
+    touches: block => isHiit(block, 'short'),
+    say: change => `HIIT blocks gain ${countOf(change, 'round')}.`,
+  },
+  {
+    lever: 'rounds',
+    touches: (block, before) => isHiit(block, 'long') && before === 0,
+    say: () => 'Intervals with long recoveries gain 1 round.',
+  },
   {
     lever: 'reps',
     touches: isStraight,
-    say: change => change > 0 ? `Rep targets rise by ${change}.` : `Sets are ${countOf(-change, 'rep')} shorter.`,
+    say: change => change > 0 ? `Rep targets rise by ${change}.` : `Rep targets drop by ${-change}.`,
   },
   { lever: 'workSec', touches: isCircuit, say: change => `Stations last ${change} s longer.` },
   {
@@ -79,7 +90,6 @@ const EFFECTS: readonly Effect[] = [
     touches: block => isStraight(block) || (block.method !== 'hiit' && block.items.some(item => item.setRestSec)),
     say: change => `Breaks are ${-change} s shorter.`,
   },
-  { lever: 'loadPct', touches: isLoaded, say: change => `Aim for about ${change} % more weight.` },
 ]
 
 function openingNote(method: Method): string {

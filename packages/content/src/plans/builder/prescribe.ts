@@ -13,6 +13,7 @@ export interface Place {
   /** One of the session's first two lifts. */
   isLead: boolean
   isBrief: boolean
+  followsTiers: boolean
 }
 
 type Weight = 'lead' | 'compound' | 'isolation'
@@ -21,17 +22,19 @@ type Weight = 'lead' | 'compound' | 'isolation'
 const REPS: Record<Goal, Record<Weight, number>> = {
   build_muscle: { lead: 6, compound: 8, isolation: 12 },
   tone: { lead: 10, compound: 10, isolation: 10 },
-  lose_weight: { lead: 10, compound: 12, isolation: 14 },
+  lose_weight: { lead: 10, compound: 10, isolation: 12 },
   fitness: { lead: 8, compound: 10, isolation: 10 },
 }
 const REP_SPAN = 2
 
 const REST_SEC: Record<Goal, Record<Weight, number>> = {
-  build_muscle: { lead: 150, compound: 105, isolation: 60 },
+  build_muscle: { lead: 150, compound: 90, isolation: 60 },
   tone: { lead: 90, compound: 75, isolation: 45 },
   lose_weight: { lead: 90, compound: 60, isolation: 45 },
   fitness: { lead: 120, compound: 75, isolation: 45 },
 }
+
+const MOST_REST_SEC = { unloaded: 60, supporting: 120, beginner: 120 }
 
 const SETS = {
   buildingMuscle: { lead: byLevel(3, 3, 4), compound: byLevel(3, 3, 3), isolation: byLevel(2, 3, 3) },
@@ -45,7 +48,8 @@ const CARRY_SEC = 40
 function weightOf(exercise: Exercise, { isLead, isBrief }: Place): Weight {
   if (!exercise.compound || exercise.timed)
     return 'isolation'
-  const isBigLift = exercise.loadKind === 'external' && !exercise.perSide && exercise.equipment !== 'kettlebell'
+  const isBigLift = exercise.loadKind === 'external' && !exercise.perSide
+    && (['barbell', 'machine'].includes(exercise.equipment) || exercise.needs.includes('bench'))
   return isLead && isBigLift && !isBrief ? 'lead' : 'compound'
 }
 
@@ -68,12 +72,21 @@ function holdSeconds({ pattern, perSide }: Exercise, { level }: PlanContext): nu
   return perSide ? 2 * (HOLD_SEC[level] - 5) : HOLD_SEC[level]
 }
 
+function usualRest(exercise: Exercise, weight: Weight, { goal, level }: PlanContext): number {
+  const rests = REST_SEC[goal]
+  if (exercise.loadKind === 'bodyweight' && !DEMANDING.includes(exercise.id))
+    return Math.min(rests[weight], MOST_REST_SEC.unloaded)
+  const isTaxing = weight === 'compound' && (exercise.loadsSpine || DEMANDING.includes(exercise.id))
+  const rest = isTaxing ? Math.min(rests.lead, MOST_REST_SEC.supporting) : rests[weight]
+  return level === 'beginner' ? Math.min(rest, MOST_REST_SEC.beginner) : rest
+}
+
 /** Reps and rest start far enough from their limits that every phase stays within them. */
 export function prescribe(exercise: Exercise, sets: number, place: Place, context: PlanContext): DraftItem {
   const weight = weightOf(exercise, place)
   const fewest = exercise.timed ? undefined : fewestReps(exercise, weight, context)
   const leastRest = leastRestSec(exercise, fewest) + swingOf(context, 'restSec').down
-  const restSec = place.isBrief ? leastRest : Math.max(REST_SEC[context.goal][weight], leastRest)
+  const restSec = place.isBrief ? leastRest : Math.max(usualRest(exercise, weight, context), leastRest)
   if (fewest === undefined)
     return { exercise, sets, workSec: holdSeconds(exercise, context), restSec }
   const reps = fewest + swingOf(context, 'reps').down
@@ -81,8 +94,8 @@ export function prescribe(exercise: Exercise, sets: number, place: Place, contex
 }
 
 export function startingSets(exercise: Exercise, place: Place, context: PlanContext): number {
-  // Rear shoulders also work in every row, and often on the day after a press.
-  if (place.isBrief || exercise.pattern === 'rear_fly')
+  // Rear shoulders need few sets: they also work in every row, and often on the day after a press.
+  if (place.isBrief || place.followsTiers || exercise.pattern === 'rear_fly')
     return 2
   const sets = context.goal === 'build_muscle' ? SETS.buildingMuscle : SETS.otherwise
   const weight = exercise.compound ? place.isLead ? 'lead' : 'compound' : 'isolation'

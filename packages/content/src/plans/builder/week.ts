@@ -7,7 +7,7 @@ import { timedBlocks } from './timed'
 
 import type { LiftingSession } from '../parts/lifting-sessions'
 import type { TimedSession } from '../parts/timed-sessions'
-import type { DraftSession, PlanContext } from './draft'
+import type { DraftBlock, DraftSession, PlanContext } from './draft'
 import type { Method } from '@workout-plan/core/model/vocabulary'
 
 export interface PlannedDay {
@@ -47,9 +47,16 @@ export function methodOf(days: readonly PlannedDay[]): Method {
   return methods.reduce((best, method) => count(method) > count(best) ? method : best, methods[0] ?? 'classic')
 }
 
+/** A name follows the kit: it says which cardio, and it promises no squat where a leg press stands in. */
+function nameOf(name: string, blocks: readonly DraftBlock[]): string {
+  const ids = blocks.flatMap(block => block.items.map(item => item.exercise.id))
+  const named = name.replace('{cardio}', CARDIO_WORDS[ids[0] ?? ''] ?? 'Cardio')
+  return ids.some(id => id.includes('squat')) ? named : named.replace('Squat', 'Legs').replace('squat', 'legs')
+}
+
 function draftSession({ day, main, finisher }: PlannedDay, context: PlanContext): DraftSession {
   const blocks = 'lifts' in main ? liftingBlocks(main, context) : timedBlocks(main, context)
-  const name = main.name.replace('{cardio}', CARDIO_WORDS[blocks[0]?.items[0]?.exercise.id ?? ''] ?? 'Cardio')
+  const name = nameOf(main.name, blocks)
   return {
     name: finisher ? `${name} + ${finisher.name}` : name,
     day,

@@ -11,6 +11,7 @@ export const KITS = {
   'dumbbells-bench': ['dumbbell', 'bench'],
   'dumbbells': ['dumbbell'],
   'kettlebell': ['kettlebell'],
+  'kettlebell-bar': ['kettlebell', 'pullup_bar'],
   'bands': ['band'],
   'bars': ['pullup_bar', 'dip_bars'],
   'rope': ['jump_rope'],

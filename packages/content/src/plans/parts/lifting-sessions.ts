@@ -20,7 +20,7 @@ export interface LiftingSession {
   hatfield?: readonly (keyof typeof HATFIELD_BLOCKS)[]
   /** In order. A movement that the kit cannot serve is left out. */
   lifts: readonly (Movement | Pair)[]
-  /** Short rests and few sets, to fit into half an hour. */
+  /** Short rests, two sets and no lighter sets first, to fit into half an hour. */
   brief?: true
 }
 
@@ -46,12 +46,13 @@ const FULL_BODY = {
   'full-hinge': straight('Hinge and pull', 'hinge', 'pulldown', 'incline', 'lunge', 'overhead', 'abs'),
   'full-press': straight('Press and row', 'press', 'row', 'leg-press', 'bridge', 'lateral', 'biceps', 'twist'),
   'full-deadlift': straight('Deadlift and press', 'deadlift', 'overhead', 'pulldown', 'lunge', 'incline', 'abs'),
-  'full-glutes': straight('Glutes first', 'bridge', 'squat', 'row', 'press', 'abduction', 'abs'),
+  'full-glutes': straight('Glutes first', 'bridge', 'squat', 'row', 'press', 'abduction', 'rear-delt', 'abs'),
+  'full-hips': straight('Hips and thighs', 'leg-press', 'hinge', 'row', 'press', 'kickback', 'abduction', 'abs'),
   'full-arms': straight('Full body and arms', 'leg-press', 'incline', 'row', 'hinge', 'biceps', 'triceps', 'abs'),
   'full-core': straight('Full body and core', 'lunge', 'press', 'pulldown', 'hinge', 'abs', 'twist', 'plank'),
   'full-back': straight('Back first', 'row', 'hinge', 'leg-press', 'incline', 'pulldown', 'rear-delt', 'plank'),
   'full-carry': straight('Lift and carry', 'squat', 'pulldown', 'hinge', 'press', 'row', 'carry'),
-  'brief-squat': brief(straight('Squat, press, row', 'squat', 'press', 'row', 'bridge', 'plank')),
+  'brief-squat': brief(straight('Squat, press, row', 'squat', 'press', 'row', 'lateral', 'plank')),
   'brief-hinge': brief(straight('Hinge, pull, press', 'hinge', 'pulldown', 'incline', 'leg-press', 'abs')),
   'brief-overhead': brief(straight('Legs, shoulders, back', 'leg-press', 'overhead', 'row', 'leg-curl', 'abs')),
 }
@@ -61,8 +62,9 @@ const SPLITS = {
   'upper-pull': straight('Upper: pull', 'pulldown', 'incline', 'row', 'fly', 'lateral', 'rear-delt', 'biceps'),
   'upper-arms': straight('Upper: arms', 'incline', 'row', 'lateral', 'biceps', 'triceps', 'biceps', 'triceps'),
   'lower-squat': straight('Lower: squat', 'squat', 'hinge', 'lunge', 'leg-curl', 'calves', 'plank'),
-  'lower-hinge': straight('Lower: deadlift', 'deadlift', 'leg-press', 'bridge', 'leg-extension', 'calves', 'abs'),
+  'lower-hinge': straight('Lower: hinge', 'deadlift', 'leg-press', 'bridge', 'leg-extension', 'calves', 'abs'),
   'lower-glutes': straight('Lower: glutes', 'bridge', 'lunge', 'hinge', 'abduction', 'abs', 'twist'),
+  'lower-hips': straight('Lower: hips', 'leg-press', 'hinge', 'leg-curl', 'kickback', 'abduction', 'abs'),
   'lower-quads': straight('Lower: quads', 'squat', 'leg-press', 'leg-extension', 'leg-curl', 'calves', 'abs'),
   'push': straight('Push', 'press', 'overhead', 'incline', 'fly', 'lateral', 'triceps'),
   'push-incline': straight('Push: upper chest', 'incline', 'press', 'lateral', 'triceps', 'triceps'),
@@ -82,10 +84,10 @@ const SUPERSETS = {
   'pairs-hinge': paired('Hinge pairs', ['hinge', 'press'], ['leg-press', 'row'], ['overhead', 'twist']),
   'pairs-glutes': paired('Glute pairs', ['bridge', 'row'], ['lunge', 'press'], ['abduction', 'abs']),
   'pairs-arms': paired('Arm pairs', ['leg-press', 'incline'], ['row', 'bridge'], ARMS, ['lateral', 'abs']),
-  'pairs-core': paired('Core pairs', ['squat', 'plank'], ['press', 'row'], ['hinge', 'twist']),
+  'pairs-core': paired('Core pairs', ['squat', 'row'], ['press', 'abs'], ['hinge', 'twist']),
   'pairs-press': paired('Upper pairs: press', ['press', 'row'], ['pulldown', 'overhead'], ['fly', 'biceps']),
   'pairs-pull': paired('Upper pairs: pull', ['row', 'incline'], ['pulldown', 'lateral'], ['fly', 'rear-delt'], ARMS),
-  'pairs-quads': paired('Lower pairs: squat', ['squat', 'plank'], ['hinge', 'calves'], ['lunge', 'leg-curl']),
+  'pairs-quads': paired('Lower pairs: squat', ['squat', 'calves'], ['hinge', 'plank'], ['lunge', 'leg-curl']),
   'pairs-hips': paired('Lower pairs: hips', ['hinge', 'abs'], ['leg-press', 'calves'], ['bridge', 'lunge']),
   'quick-squat': brief(paired('Quick pairs: squat', ['squat', 'row'], ['press', 'hinge'], ['rear-delt', 'plank'])),
   'quick-hinge': brief(paired('Quick pairs: hinge', ['hinge', 'incline'], ['leg-press', 'row'], ['lateral', 'abs'])),

@@ -5,7 +5,9 @@ import type { Level } from '@workout-plan/core/model/vocabulary'
 
 const LOWER_BODY = {
   'squat': [
-    'back-squat leg-press front-squat goblet-squat dumbbell-front-squat kettlebell-goblet-squat band-squat',
+    'back-squat front-squat',
+    'hack-squat goblet-squat dumbbell-front-squat kettlebell-goblet-squat band-squat',
+    'leg-press',
     'bodyweight-squat split-squat',
   ],
   'leg-press': [
@@ -21,7 +23,8 @@ const LOWER_BODY = {
   ],
   'deadlift': [
     'deadlift',
-    'sumo-deadlift dumbbell-deadlift kettlebell-deadlift',
+    'sumo-deadlift romanian-deadlift',
+    'dumbbell-deadlift kettlebell-deadlift',
     'band-romanian-deadlift back-extension',
     'bodyweight-good-morning single-leg-hinge',
   ],
@@ -39,7 +42,8 @@ const LOWER_BODY = {
     'glute-bridge',
   ],
   'leg-extension': ['leg-extension', 'reverse-nordic', 'wall-sit'],
-  'abduction': ['hip-abduction band-side-step', 'side-lying-leg-raise donkey-kick'],
+  'kickback': ['cable-kickback', 'donkey-kick'],
+  'abduction': ['hip-abduction band-side-step', 'side-lying-leg-raise'],
   'calves': ['standing-calf-raise', 'dumbbell-calf-raise', 'calf-raise'],
 } as const
 
@@ -47,22 +51,24 @@ const UPPER_BODY = {
   'press': [
     'bench-press dumbbell-bench-press machine-chest-press',
     'dumbbell-floor-press kettlebell-floor-press band-chest-press',
-    'knee-push-up push-up',
+    'knee-push-up',
+    'push-up',
     'incline-bench-press incline-dumbbell-press dip wall-push-up',
   ],
   'incline': [
     'incline-dumbbell-press incline-bench-press',
     'machine-chest-press dip',
-    'dumbbell-squeeze-press knee-push-up push-up',
-    'dumbbell-bench-press diamond-push-up',
+    'dumbbell-squeeze-press band-chest-press knee-push-up',
+    'push-up',
+    'dumbbell-bench-press dumbbell-floor-press diamond-push-up',
   ],
-  'fly': ['cable-fly pec-deck dumbbell-fly', 'floor-fly', 'push-up'],
+  'fly': ['cable-fly pec-deck dumbbell-fly', 'floor-fly', 'knee-push-up', 'diamond-push-up'],
   'overhead': [
     'overhead-press dumbbell-shoulder-press machine-shoulder-press arnold-press kettlebell-press band-overhead-press',
     'pike-push-up kneeling-pike-push-up',
     'push-press',
   ],
-  'lateral': ['lateral-raise cable-lateral-raise', 'band-overhead-press kettlebell-press', 'prone-y-raise'],
+  'lateral': ['lateral-raise cable-lateral-raise', 'prone-y-raise'],
   'rear-delt': ['face-pull reverse-pec-deck rear-delt-fly band-pull-apart', 'prone-t-raise'],
   'row': [
     'barbell-row seated-cable-row chest-supported-row machine-row one-arm-row dumbbell-row kettlebell-row band-row',
@@ -86,10 +92,10 @@ const UPPER_BODY = {
 } as const
 
 const TRUNK = {
-  plank: ['plank side-plank dead-bug hollow-hold'],
+  plank: ['plank side-plank dead-bug hollow-hold', 'bird-dog'],
   abs: ['cable-crunch hanging-knee-raise reverse-crunch lying-leg-raise crunch'],
   twist: ['pallof-press russian-twist bicycle-crunch'],
-  carry: ['farmers-carry', 'bird-dog'],
+  carry: ['farmers-carry'],
 } as const
 
 /** For intervals and circuits: quick to start, and forgiving when tired. */
@@ -98,9 +104,9 @@ const AGAINST_THE_CLOCK = {
     'goblet-squat dumbbell-thruster kettlebell-goblet-squat band-squat',
     'leg-press',
     'bodyweight-squat squat-to-reach',
-    'jump-squat wall-sit',
+    'jump-squat',
   ],
-  'fast-lunge': ['dumbbell-lunge', 'leg-extension', 'reverse-lunge side-lunge'],
+  'fast-lunge': ['dumbbell-lunge', 'reverse-lunge side-lunge'],
   'fast-hinge': [
     'kettlebell-swing dumbbell-swing dumbbell-deadlift kettlebell-deadlift band-romanian-deadlift',
     'back-extension',
@@ -110,7 +116,9 @@ const AGAINST_THE_CLOCK = {
   'fast-push': [
     'dumbbell-floor-press band-chest-press',
     'machine-chest-press',
-    'knee-push-up push-up',
+    'knee-push-up',
+    'push-up',
+    'wall-push-up',
   ],
   'fast-press': [
     'dumbbell-shoulder-press kettlebell-press band-overhead-press',
@@ -162,12 +170,16 @@ export const OUTGROWN_AFTER: Partial<Record<string, Level>> = {
   'knee-push-up': 'beginner',
   'kneeling-pike-push-up': 'beginner',
   'bodyweight-good-morning': 'beginner',
-  'step-jack': 'intermediate',
+  'step-jack': 'beginner',
   'bodyweight-squat': 'intermediate',
+  'squat-to-reach': 'intermediate',
   'assisted-pull-up': 'intermediate',
   'dead-bug': 'intermediate',
   'crunch': 'intermediate',
 }
+
+/** Form fades too fast in long sets of these, so plans with ten reps or more do without them. */
+export const FOR_FEW_REPS: readonly string[] = ['deadlift', 'sumo-deadlift', 'push-press']
 
 /** Bodyweight moves in which a handful of reps is already hard work. */
 export const DEMANDING: readonly string[] = [

@@ -38,8 +38,8 @@ export const PROGRESSIONS = {
   'tiers': [
     { label: 'Find your three weights' },
     { label: 'Add weight', loadPct: 3, workSec: 10 },
-    { label: 'Heavier again', loadPct: 5, reps: 2, rounds: 2 },
-    { label: 'Peak', loadPct: 8 },
+    { label: 'Heavier again', loadPct: 6, rounds: 2 },
+    { label: 'Peak', loadPct: 9 },
   ],
   'add-laps': [
     { label: 'Learn the stations' },

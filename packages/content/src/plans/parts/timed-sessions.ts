@@ -120,8 +120,8 @@ const TABATA = {
 const CIRCUITS = {
   'circuit': circuit('Full-body circuit', byLevel(8, 10, 12), [
     BIG_FOUR,
-    ['fast-lunge', 'fast-press', 'fast-core', 'fast-pull'],
-    ['drill', 'abs', 'drill', 'plank'],
+    ['fast-lunge', 'fast-press', 'abs', 'fast-pull'],
+    ['drill', 'fast-core', 'drill', 'plank'],
   ]),
   'circuit-squat': circuit('Squat circuit', LONG_LAP, [
     BIG_FOUR,
@@ -149,8 +149,8 @@ const CIRCUITS = {
   ]),
   'circuit-glutes': circuit('Glute circuit', byLevel(8, 8, 9), [
     ['fast-bridge', 'fast-push', 'fast-lunge', 'fast-pull'],
-    ['fast-hinge', 'abs', 'drill', 'twist'],
-    ['drill'],
+    ['fast-hinge', 'abs', 'lateral', 'drill'],
+    ['twist'],
   ]),
   'circuit-core': circuit('Core circuit', LONG_LAP, [
     ['fast-squat', 'abs', 'fast-push', 'twist'],
