@@ -25,7 +25,7 @@ export const BUILD_MUSCLE_ADVANCED: Blueprint[] = [
     title: 'Hold Your Ground',
     kit: 'barbell',
     weeks: 6,
-    week: 'full - - full-deadlift - - -',
+    week: 'full-squat - - full-deadlift - - -',
     free: true,
     description: `A barbell, a rack and a pull-up bar, twice a week. It is meant for exam terms, new babies and busy
       quarters, when the job is to keep the muscle that took you years to build.`,
@@ -85,8 +85,8 @@ export const BUILD_MUSCLE_ADVANCED: Blueprint[] = [
     week: 'full-squat - full-deadlift - full-press - -',
     favour: ['front-squat', 'sumo-deadlift', 'incline-bench-press'],
     progression: 'heavier',
-    description: `Swap your usual barbell lifts for their cousins: front squat, sumo deadlift, incline press. New
-      positions find muscle that the familiar ones stopped reaching.`,
+    description: `Swap your usual barbell lifts for their cousins: front squat, sumo deadlift, incline press. New lifts
+      give you room to progress when the familiar ones have stalled.`,
   },
   {
     id: 'density-block',
@@ -194,6 +194,7 @@ export const BUILD_MUSCLE_ADVANCED: Blueprint[] = [
     kit: 'gym',
     weeks: 10,
     week: 'tiers-front tiers-pull tiers-hips - tiers-push tiers-rear -',
+    favour: ['deadlift', 'sumo-deadlift'],
     description: `Chest, back and hamstrings come round twice, in different company each time. Sessions stay compact,
       which makes it possible to give the heavy tier full attention.`,
   },
@@ -204,7 +205,7 @@ export const BUILD_MUSCLE_ADVANCED: Blueprint[] = [
     weeks: 6,
     week: 'pairs-press pairs-quads pairs-pull - pairs-hips upper-arms -',
     description: `Weeks on the road need not cost you muscle. Supersets make a modest rack of dumbbells feel heavier
-      than it is, and Saturday is given over to arms.`,
+      than it is, and Saturday adds extra work for the arms.`,
   },
   {
     id: 'legs-three-times',

@@ -11,8 +11,8 @@ export const BUILD_MUSCLE_BEGINNER: Blueprint[] = [
       little, as long as the weights creep up and no week is missed.`,
   },
   {
-    id: 'one-hour-eight-moves',
-    title: 'One Hour, Eight Moves',
+    id: 'all-in-one-go',
+    title: 'All in One Go',
     kit: 'dumbbells-bench',
     weeks: 6,
     week: 'pairs - - - - - -',
@@ -115,7 +115,7 @@ export const BUILD_MUSCLE_BEGINNER: Blueprint[] = [
     kit: 'bands',
     weeks: 6,
     week: 'full-squat - full-hinge - full-arms - -',
-    description: `Bands are hardest where you are strongest, and they build muscle if you take each set near its end. A
+    description: `A band pulls harder the further it goes, and it builds muscle if you take each set near its end. A
       sensible choice for travellers, or for a flat with thin floors.`,
   },
   {

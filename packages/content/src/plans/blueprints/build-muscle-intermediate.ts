@@ -84,8 +84,8 @@ export const BUILD_MUSCLE_INTERMEDIATE: Blueprint[] = [
     weeks: 10,
     week: 'full-squat - full-deadlift - full-press - -',
     progression: 'heavier',
-    description: `Every muscle gets a few hard sets three times a week and is never left too sore to work. Squat,
-      deadlift and bench press each have a day at the front.`,
+    description: `Every muscle gets a few hard sets three times a week and is never left too sore to work. The squat,
+      the deadlift and a dumbbell press each have a day at the front.`,
   },
   {
     id: 'tiers-on-the-stack',
@@ -94,7 +94,7 @@ export const BUILD_MUSCLE_INTERMEDIATE: Blueprint[] = [
     weeks: 8,
     week: 'tiers-push - tiers-legs - tiers-pull - -',
     favour: ['machine-chest-press', 'machine-shoulder-press', 'machine-row', 'hack-squat', 'pec-deck'],
-    description: `Hatfield’s three tiers, mostly on machines, where changing from a heavy weight to a light one takes a
+    description: `Hatfield’s three tiers, led by machines, where changing from a heavy weight to a light one takes a
       second. Push, legs and pull each get a day.`,
   },
   {
@@ -150,8 +150,8 @@ export const BUILD_MUSCLE_INTERMEDIATE: Blueprint[] = [
     kit: 'gym',
     weeks: 8,
     week: 'pairs-press pairs-quads - pairs-pull pairs-hips - -',
-    description: `On upper days a push meets a pull, set for set; on lower days big lifts alternate with calves and
-      core. You get the volume of a long split in much less time.`,
+    description: `On upper days presses alternate with rows and pulldowns; on lower days the big lifts share their rests
+      with calves and core. You get the volume of a long split in much less time.`,
   },
   {
     id: 'arm-season',

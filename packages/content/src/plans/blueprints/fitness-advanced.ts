@@ -71,7 +71,8 @@ export const FITNESS_ADVANCED: Blueprint[] = [
     title: 'Speed Reserve',
     kit: 'barbell',
     weeks: 6,
-    week: 'hiit-sprints - full - hiit-legs - -',
+    week: 'hiit-sprints - full - hiit-cardio - -',
+    favour: ['jump-squat'],
     description: `Flat-out running with full recoveries, a day of jumps, and barbell strength between them. The faster
       your top speed, the easier every other pace feels.`,
   },
@@ -131,8 +132,8 @@ export const FITNESS_ADVANCED: Blueprint[] = [
     week: 'full-squat - hiit-4x4 - full-deadlift steady -',
     progression: 'heavier',
     free: true,
-    description: `Heavy barbell days build the frame, and four-minute intervals build what drives it. A long steady
-      session at the weekend supplies the easy volume that lifters tend to skip.`,
+    description: `Barbell days build the frame, and four-minute intervals build what drives it. A long steady session at
+      the weekend supplies the unhurried minutes that lifters tend to skip.`,
   },
   {
     id: 'full-spectrum',
@@ -160,8 +161,8 @@ export const FITNESS_ADVANCED: Blueprint[] = [
     weeks: 8,
     week: 'full-squat+tabata - full-hinge - circuit-hinge steady -',
     favour: ['run'],
-    description: `A kettlebell, a pull-up bar and a pair of running shoes cover strength, power and endurance. It is a
-      whole gym for the price of two months’ membership.`,
+    description: `A kettlebell, a pull-up bar and a pair of running shoes cover strength, power and endurance. The whole
+      gym fits behind a door.`,
   },
   {
     id: 'red-line',
@@ -169,7 +170,8 @@ export const FITNESS_ADVANCED: Blueprint[] = [
     kit: 'gym-no-barbell',
     weeks: 6,
     week: 'tabata-engine pairs-squat - tabata-legs pairs-lunge - -',
-    description: `Two Tabata days take you to your limit, first on the machines and then on your feet. The superset days
+    favour: ['exercise-bike'],
+    description: `Two Tabata days take you to your limit, first on the bike and then on your feet. The superset days
       feel almost restful by comparison.`,
   },
   {
@@ -207,15 +209,15 @@ export const FITNESS_ADVANCED: Blueprint[] = [
     kit: 'kettlebell',
     weeks: 6,
     week: 'hiit-five mobility hiit-legs stretch hiit-upper - -',
-    description: `Three kettlebell interval sessions of under half an hour, and recovery work between them. It suits an
-      athlete with more energy than time.`,
+    description: `Three kettlebell interval sessions that each fit into half an hour, and recovery work between them. It
+      suits an athlete with more energy than time.`,
   },
   {
     id: 'polarised',
     title: 'Polarised',
     kit: 'gym',
     weeks: 10,
-    week: 'hiit-4x4 full-squat easy hiit-sprints full-deadlift steady -',
+    week: 'hiit-4x4 full-squat easy hiit-sprints full-deadlift hike -',
     description: `Cardio is either very hard or properly easy, as endurance athletes arrange it, with little in between.
       Two barbell days keep you robust enough for both.`,
   },

@@ -8,7 +8,7 @@ export const FITNESS_BEGINNER: Blueprint[] = [
     weeks: 8,
     week: 'full-back+cardio - - - - - -',
     free: true,
-    description: `One visit is far better than none. Guided machines cover the big muscles, ten minutes of cardio
+    description: `One visit is far better than none. Machines and cables cover the big muscles, ten minutes of cardio
       follow, and a second day can wait until you want it.`,
   },
   {
@@ -17,7 +17,7 @@ export const FITNESS_BEGINNER: Blueprint[] = [
     kit: 'none',
     weeks: 4,
     week: 'tabata-total - - - - - -',
-    description: `Eight minutes of work, once a week, with a warm-up before and a stretch after. It is a trial of
+    description: `Eight minutes of intervals, once a week, with a warm-up before and a stretch after. It is a trial of
       whether exercise can fit into your life, and it can.`,
   },
   {
@@ -54,7 +54,7 @@ export const FITNESS_BEGINNER: Blueprint[] = [
     kit: 'machines',
     weeks: 6,
     week: 'circuit-cardio - - circuit-lunge - - -',
-    description: `Picks up where the gym’s welcome tour left off. Two timed laps of the machines give you strength and a
+    description: `Picks up where the gym’s welcome tour left off. Timed laps of the machines give you strength and a
       raised pulse without any programming to understand.`,
   },
   {
@@ -129,6 +129,7 @@ export const FITNESS_BEGINNER: Blueprint[] = [
     kit: 'gym-no-barbell',
     weeks: 8,
     week: 'full-squat hiit-engine - full-hinge - walk -',
+    favour: ['leg-press', 'dumbbell-step-up', 'machine-row', 'machine-shoulder-press'],
     free: true,
     description: `Stronger legs and better wind, for the things that leave you puffed now. Two lifting days, short
       efforts on the bike with a full minute to recover, and a weekend walk.`,
@@ -158,7 +159,7 @@ export const FITNESS_BEGINNER: Blueprint[] = [
     weeks: 8,
     week: 'circuit-squat hiit-cardio - circuit-lunge - walk -',
     description: `For keeping up with children: getting down to the floor, getting up again, and short dashes of effort.
-      It can all be done while they nap.`,
+      Most of it can be done while they nap.`,
   },
   {
     id: 'first-barbell-first-bike',
@@ -214,8 +215,8 @@ export const FITNESS_BEGINNER: Blueprint[] = [
     kit: 'none',
     weeks: 8,
     week: 'circuit-hinge walk circuit-lunge mobility circuit-short hike -',
-    description: `Three circuits, two walks and a stretch, with nothing to buy and nowhere to be. Six modest days do
-      more for health than two heroic ones.`,
+    description: `Three circuits, two walks and a stretch, with nothing to buy and nowhere to be. Six modest days are
+      easier to recover from than two heroic ones.`,
   },
   {
     id: 'gym-regular',

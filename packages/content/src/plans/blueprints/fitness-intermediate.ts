@@ -103,7 +103,7 @@ export const FITNESS_INTERMEDIATE: Blueprint[] = [
     weeks: 6,
     week: 'tabata-engine - full - tabata-engine - -',
     favour: ['exercise-bike'],
-    description: `The protocol began on an exercise bike, and that is still the safest place to go all out. Dumbbell
+    description: `The protocol began on an exercise bike, and that is still a very good place to go all out. Dumbbell
       blocks come between the rides, and one day is for lifting.`,
   },
   {
@@ -199,7 +199,7 @@ export const FITNESS_INTERMEDIATE: Blueprint[] = [
     weeks: 10,
     week: 'upper-press hiit-engine lower-squat - full-deadlift steady -',
     description: `Three lifting days and two of cardio, for someone who refuses to choose. You will progress a little
-      more slowly at both, and be better at life.`,
+      more slowly at each, and end up good at both.`,
   },
   {
     id: 'five-kinds-of-fit',
@@ -226,8 +226,8 @@ export const FITNESS_INTERMEDIATE: Blueprint[] = [
     kit: 'gym',
     weeks: 12,
     week: 'full-squat easy full-deadlift steady full-press hike -',
-    description: `Twelve patient weeks of lifting and easy cardio, with no intervals at all. It lays the base on which
-      harder plans work better.`,
+    description: `Twelve patient weeks of lifting and unhurried cardio, with no intervals at all. It lays the base on
+      which harder plans work better.`,
   },
   {
     id: 'sharp-and-supple',
@@ -244,8 +244,8 @@ export const FITNESS_INTERMEDIATE: Blueprint[] = [
     kit: 'gym',
     weeks: 8,
     week: 'pairs-press pairs-quads easy hiit-minutes pairs-hinge hike mobility',
-    description: `Supersets, one hard ride, easy cardio, a long walk and a stretch. It is what a coach might write for
-      you if time were no object.`,
+    description: `Supersets, one hard ride, easy cardio, a long walk and a stretch. Nothing is left out, so it needs a
+      diary with room in it.`,
   },
   {
     id: 'fresh-air-daily',

@@ -7,8 +7,8 @@ export const LOSE_WEIGHT_ADVANCED: Blueprint[] = [
     kit: 'dumbbells',
     weeks: 4,
     week: 'circuit - - - - - -',
-    description: `The longest lap in the catalogue, three times round, with fifteen seconds between stations. Once a
-      week it keeps an edge on you while the diet does the cutting.`,
+    description: `A very long lap, three times round, with fifteen seconds between stations. Once a week it keeps an
+      edge on you while the diet does the cutting.`,
   },
   {
     id: 'lift-and-empty-the-tank',
@@ -178,6 +178,7 @@ export const LOSE_WEIGHT_ADVANCED: Blueprint[] = [
     kit: 'gym',
     weeks: 8,
     week: 'tabata-engine full-squat - tabata-cardio full-hinge - -',
+    favour: ['rowing-machine'],
     description: `Two Tabata days, one of them built round the rower, and two days of straight sets. The contrast keeps
       a long diet from feeling like one grey session.`,
   },
@@ -188,8 +189,8 @@ export const LOSE_WEIGHT_ADVANCED: Blueprint[] = [
     weeks: 8,
     week: 'hiit-4x4 full-squat - hiit-cardio full-hinge - -',
     favour: ['rowing-machine'],
-    description: `Four rounds of four minutes on the rower, in a week of four sessions. Long intervals use far more
-      energy than short ones, and the lifting keeps your frame.`,
+    description: `Four rounds of four minutes on the rower, in a week of four sessions. Long intervals add up to a great
+      deal of work, and the lifting keeps your frame.`,
   },
   {
     id: 'photo-day',
@@ -198,7 +199,7 @@ export const LOSE_WEIGHT_ADVANCED: Blueprint[] = [
     weeks: 12,
     week: 'push+cardio pull+cardio legs - upper-pull+cardio lower-glutes -',
     description: `Twelve weeks of bodybuilding with steady cardio after each upper-body session. Nothing in it is
-      exotic; the result depends on doing it while hungry.`,
+      exotic; the result depends on keeping it up.`,
   },
   {
     id: 'fighting-weight',

@@ -54,8 +54,8 @@ export const LOSE_WEIGHT_BEGINNER: Blueprint[] = [
     kit: 'none',
     weeks: 4,
     week: 'tabata-total - - tabata-core - - -',
-    description: `Two four-minute blocks, two days a week, finished in about twenty minutes with the warm-up. It is the
-      smallest plan here that will still make you sweat.`,
+    description: `Two four-minute blocks, two days a week, finished in about twenty minutes with the warm-up. That is
+      about as small as a plan can be and still make you sweat.`,
   },
   {
     id: 'lift-and-walk',
@@ -63,8 +63,9 @@ export const LOSE_WEIGHT_BEGINNER: Blueprint[] = [
     kit: 'gym-no-barbell',
     weeks: 8,
     week: 'full-squat+cardio - full-hinge+cardio - full-glutes+cardio - -',
+    favour: ['incline-walk'],
     free: true,
-    description: `Simple lifts keep your muscle while the weight comes off, and ten minutes of steady cardio round off
+    description: `Simple lifts keep your muscle while the weight comes off, and ten minutes of uphill walking round off
       each visit. What you eat will move the scales most; this decides what is left.`,
   },
   {
@@ -196,8 +197,8 @@ export const LOSE_WEIGHT_BEGINNER: Blueprint[] = [
     kit: 'gym-no-barbell',
     weeks: 10,
     week: 'full-squat steady full-hinge easy full-glutes - -',
-    description: `Lifting and cardio take turns from Monday to Friday, adding up to well over three active hours. No day
-      is very hard; the total is what counts.`,
+    description: `Lifting and cardio take turns from Monday to Friday, adding up to about three active hours. No day is
+      very hard; the total is what counts.`,
   },
   {
     id: 'outdoors-in-between',
@@ -232,8 +233,8 @@ export const LOSE_WEIGHT_BEGINNER: Blueprint[] = [
     kit: 'machines',
     weeks: 12,
     week: 'full-press easy full-squat steady full-hinge walk -',
-    description: `Three months of machines and cardio at a pace that you can hold a conversation through. Slow loss is
-      the kind that tends to stay lost.`,
+    description: `Three months of machines and cardio at a pace that you can hold a conversation through. No week asks
+      more than you can repeat in the next.`,
   },
   {
     id: 'every-day-counts',

@@ -39,8 +39,8 @@ export const LOSE_WEIGHT_INTERMEDIATE: Blueprint[] = [
       well for thirty seconds and heavy enough that you are glad to stop.`,
   },
   {
-    id: 'lift-heavy-eat-light',
-    title: 'Lift Heavy, Eat Light',
+    id: 'send-the-signal',
+    title: 'Send the Signal',
     kit: 'gym',
     weeks: 8,
     week: 'full-squat+cardio - - full-hinge+hiit - - -',
@@ -84,7 +84,7 @@ export const LOSE_WEIGHT_INTERMEDIATE: Blueprint[] = [
     week: 'hiit-engine - circuit - hiit-five - -',
     favour: ['jump-rope'],
     description: `A skipping rope is the cheapest cardio machine there is. It has one interval day to itself, and
-      bodyweight work takes over on the others while your calves recover.`,
+      bodyweight work takes the lead on the others to spare your calves.`,
   },
   {
     id: 'all-effort-no-impact',
@@ -93,8 +93,8 @@ export const LOSE_WEIGHT_INTERMEDIATE: Blueprint[] = [
     weeks: 8,
     week: 'circuit-cardio - circuit-lunge - circuit-hinge - -',
     lowImpact: true,
-    description: `Hard circuits for people whose knees, back or pelvic floor dislike jumping. Dumbbells and shadow
-      boxing supply the intensity instead.`,
+    description: `Hard circuits for people whose joints or neighbours dislike jumping. Dumbbells and shadow boxing
+      supply the intensity instead.`,
   },
   {
     id: 'keep-moving',
@@ -158,8 +158,8 @@ export const LOSE_WEIGHT_INTERMEDIATE: Blueprint[] = [
     kit: 'dumbbells',
     weeks: 6,
     week: 'circuit-upper circuit-lower - circuit-upper circuit-lower - -',
-    description: `Circuits on back-to-back days work when they take turns: arms and trunk on one, legs on the next.
-      Cardio stations in both keep your heart from getting a day off.`,
+    description: `Circuits on back-to-back days work when they take turns: upper body on one, legs and waist on the
+      next. Cardio stations in both keep your heart from getting a day off.`,
   },
   {
     id: 'tabata-and-iron',
@@ -167,6 +167,7 @@ export const LOSE_WEIGHT_INTERMEDIATE: Blueprint[] = [
     kit: 'gym-no-barbell',
     weeks: 8,
     week: 'tabata-engine full-squat - tabata-cardio full-hinge - -',
+    favour: ['rowing-machine'],
     description: `Short Tabata sessions sharpen your fitness, and the lifting on the following day holds your shape. A
       good fit if you have four slots but two of them are brief.`,
   },
@@ -204,8 +205,8 @@ export const LOSE_WEIGHT_INTERMEDIATE: Blueprint[] = [
     kit: 'gym-no-barbell',
     weeks: 8,
     week: 'hiit-engine full-press - hiit-double full-back hike -',
-    description: `Hard minutes improve your fitness, but easy ones use more of the week. This has both: two interval
-      days, two lifting days and an hour’s walk.`,
+    description: `Hard minutes improve your fitness, but easy ones are the kind that you can pile up. This has both: two
+      interval days, two lifting days and an hour’s walk.`,
   },
   {
     id: 'bell-and-boots',

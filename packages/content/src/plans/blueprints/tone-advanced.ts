@@ -74,8 +74,8 @@ export const TONE_ADVANCED: Blueprint[] = [
     weeks: 10,
     week: 'tiers-chest-back - tiers-glutes - tiers-arms - -',
     favour: ['incline-bench-press', 'front-squat', 'cable-fly'],
-    description: `Six exacting sets for each muscle and not one more. Hatfield suits the lifter who wants to stay dense
-      and defined without getting any bigger.`,
+    description: `Six exacting sets for a muscle, and then you move on. Hatfield suits the lifter who wants to stay
+      dense and defined without getting any bigger.`,
   },
   {
     id: 'tight-turnaround',
@@ -187,8 +187,8 @@ export const TONE_ADVANCED: Blueprint[] = [
     kit: 'gym',
     weeks: 12,
     week: 'lower-glutes push pull - lower-quads upper-pull -',
-    description: `Five days arranged the way physique competitors train: glutes first, then shoulders and back in
-      detail. It builds the look; getting lean enough to show it is a separate job.`,
+    description: `Five days arranged the way physique competitors train: glutes first, with shoulders and back twice
+      over. It builds the look; getting lean enough to show it is a separate job.`,
   },
   {
     id: 'tiers-in-detail',

@@ -36,8 +36,8 @@ export const TONE_INTERMEDIATE: Blueprint[] = [
     weeks: 8,
     week: 'tiers-upper - - tiers-glutes - - -',
     favour: ['dumbbell-bench-press', 'seated-cable-row'],
-    description: `Hatfield’s heavy sets give a muscle its firmness and the slow ones teach you to feel it work. Upper
-      body on one day, glutes and thighs on the other.`,
+    description: `Hatfield’s heavy sets make a muscle stronger, and the slow ones teach you to feel it work. Upper body
+      on one day, glutes and thighs on the other.`,
   },
   {
     id: 'travel-tone',
@@ -166,8 +166,8 @@ export const TONE_INTERMEDIATE: Blueprint[] = [
     kit: 'bars',
     weeks: 8,
     week: 'full-hinge - full-press - full-core mobility -',
-    description: `Pull-ups and dips give the lean, square-shouldered look of a climber. The reps are low because you are
-      the weight, and Saturday keeps you supple.`,
+    description: `Pull-ups and dips build the back and shoulders of a climber. The reps are low because you are the
+      weight, and Saturday keeps you supple.`,
   },
   {
     id: 'tabata-and-tempo',
@@ -184,8 +184,8 @@ export const TONE_INTERMEDIATE: Blueprint[] = [
     kit: 'gym',
     weeks: 10,
     week: 'lower-glutes upper-pull lower-quads upper-press lower-hinge - -',
-    description: `Three leg days, each with its own job, and two for the upper body to let them rest. It is close to the
-      most that glutes can use in a week.`,
+    description: `Three leg days, each with its own job, and two for the upper body to let them rest. Hip thrusts come
+      on the first and the last.`,
   },
   {
     id: 'five-short-tiers',

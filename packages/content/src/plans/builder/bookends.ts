@@ -62,7 +62,9 @@ function pulseRaiser(session: DraftSession, context: PlanContext): DraftItem {
   const exercise = gentleForm(first, context) ?? picker.exercise(gear.includes('cardio_machine') ? machine : MARCH)
   const usual = exercise.id === MARCH ? PULSE_SEC.floor : PULSE_SEC.machine
   const isAllOut = first !== undefined && needsLongWarmUp(first)
-  return { ...easyMove(exercise, isAllOut ? PULSE_SEC.beforeAllOut : usual), note: 'Start gently, then speed up.' }
+  return isAllOut
+    ? { ...easyMove(exercise, PULSE_SEC.beforeAllOut), note: 'Start gently, and end with two or three short bursts.' }
+    : { ...easyMove(exercise, usual), note: 'Start gently, then speed up.' }
 }
 
 /** Lighter sets of the first lift, where it is a loaded compound one. */

@@ -30,10 +30,16 @@ function sparesTheBack(exercise: Exercise, taken: readonly Exercise[]): boolean 
   return !strains(exercise) || taken.filter(strains).length < allowed
 }
 
+/** Two squats or two rows with dumbbells differ in little but the grip. */
+function isMuchTheSame(a: Exercise, b: Exercise): boolean {
+  const bothDumbbell = a.equipment === 'dumbbell' && b.equipment === 'dumbbell'
+  return a === b || (bothDumbbell && a.pattern === b.pattern && ['squat', 'horizontal_pull'].includes(a.pattern))
+}
+
 /** No exercise twice, no compound lift after its muscle's isolation, and no lower back worked all session. */
 function sessionChooser({ picker }: PlanContext): Choose {
   const taken: Exercise[] = []
-  const follows = (exercise: Exercise): boolean => !taken.includes(exercise)
+  const follows = (exercise: Exercise): boolean => !taken.some(earlier => isMuchTheSame(earlier, exercise))
     && !(exercise.compound && taken.some(earlier => !earlier.compound && earlier.muscleGroup === exercise.muscleGroup))
     && sparesTheBack(exercise, taken)
   return (movement, fits = () => true) => {
@@ -59,7 +65,7 @@ function hatfieldBlock(muscle: keyof typeof HATFIELD_BLOCKS, choose: Choose): Dr
 
 function straightSets(exercise: Exercise, place: Place, context: PlanContext): DraftBlock {
   const item = prescribe(exercise, startingSets(exercise, place, context), place, context)
-  return { method: 'classic', items: [item], maxSets: mostSets(place, context) }
+  return { method: 'classic', items: [item], maxSets: mostSets(exercise, place, context) }
 }
 
 function pairRest(pair: readonly Exercise[], { isBrief }: Place, context: PlanContext): number {
@@ -90,7 +96,7 @@ function superset([one, other]: Pair, place: Place, choose: Choose, context: Pla
     { ...prescribe(first, sets, unhurried, context), restSec: CHANGEOVER_SEC },
     { ...prescribe(second, sets, unhurried, context), restSec: pairRest([first, second], place, context) },
   ]
-  return [{ method: 'supersets', items, maxSets: mostSets(place, context) }]
+  return [{ method: 'supersets', items, maxSets: mostSets(first, place, context) }]
 }
 
 /** Three lifts for one muscle get 3, 3 and 2 sets, which leaves a phase room to add to the first two. */

@@ -2,7 +2,7 @@ import { reachesLevel } from '@workout-plan/core/coaching/exercise-rules'
 import { hasGearFor } from '@workout-plan/core/exercise/library'
 
 import { KITS } from '../parts/kits'
-import { MOVEMENTS, OUTGROWN_AFTER, VARIED } from '../parts/movements'
+import { GENTLE_DRILLS, MOVEMENTS, OUTGROWN_AFTER, VARIED } from '../parts/movements'
 
 import type { PlacedBlueprint } from '../blueprint'
 import type { Movement } from '../parts/movements'
@@ -35,12 +35,16 @@ export function createPicker(blueprint: PlacedBlueprint, library: ExerciseLibrar
     return !retired && hasGearFor(needs, KITS[kit]) && reachesLevel(level, minLevel) && !(highImpact && isLowImpact)
   }
 
+  function isWorthwhile(one: Exercise): boolean {
+    return reachesLevel(OUTGROWN_AFTER[one.id] ?? level, level) && (isLowImpact || !GENTLE_DRILLS.includes(one.id))
+  }
+
   function candidates(movement: Movement, fits: (exercise: Exercise) => boolean): Exercise[] {
     const rows = MOVEMENTS[movement].map(row => row.split(' ').map(exercise).filter(one => isAllowed(one) && fits(one)))
     const favoured = rows.flat().filter(one => favour.includes(one.id))
     if (favoured.length > 0)
       return favoured.sort((a, b) => favour.indexOf(a.id) - favour.indexOf(b.id))
-    const worthwhile = rows.map(row => row.filter(one => reachesLevel(OUTGROWN_AFTER[one.id] ?? level, level)))
+    const worthwhile = rows.map(row => row.filter(isWorthwhile))
     const best = [...worthwhile, ...rows].find(row => row.length > 0) ?? []
     if (!VARIED.includes(movement))
       return best.slice(0, CHOICES[level])

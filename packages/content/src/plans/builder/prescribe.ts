@@ -1,7 +1,7 @@
 import { leastRestSec } from '@workout-plan/core/coaching/exercise-rules'
 import { BEGINNER } from '@workout-plan/core/coaching/thresholds'
 
-import { DEMANDING, EXERCISE_NOTES } from '../parts/movements'
+import { DEMANDING, EXERCISE_NOTES, FOR_FEW_REPS } from '../parts/movements'
 import { byLevel } from '../parts/timed-sessions'
 import { swingOf } from './draft'
 
@@ -76,7 +76,7 @@ function usualRest(exercise: Exercise, weight: Weight, { goal, level }: PlanCont
   const rests = REST_SEC[goal]
   if (exercise.loadKind === 'bodyweight' && !DEMANDING.includes(exercise.id))
     return Math.min(rests[weight], MOST_REST_SEC.unloaded)
-  const isTaxing = weight === 'compound' && (exercise.loadsSpine || DEMANDING.includes(exercise.id))
+  const isTaxing = weight === 'compound' && (exercise.equipment === 'barbell' || DEMANDING.includes(exercise.id))
   const rest = isTaxing ? Math.min(rests.lead, MOST_REST_SEC.supporting) : rests[weight]
   return level === 'beginner' ? Math.min(rest, MOST_REST_SEC.beginner) : rest
 }
@@ -99,12 +99,12 @@ export function startingSets(exercise: Exercise, place: Place, context: PlanCont
     return 2
   const sets = context.goal === 'build_muscle' ? SETS.buildingMuscle : SETS.otherwise
   const weight = exercise.compound ? place.isLead ? 'lead' : 'compound' : 'isolation'
-  return Math.min(sets[weight][context.level], mostSets(place, context))
+  return Math.min(sets[weight][context.level], mostSets(exercise, place, context))
 }
 
-export function mostSets({ isLead, isBrief }: Place, context: PlanContext): number {
+export function mostSets({ id }: Exercise, { isLead, isBrief }: Place, context: PlanContext): number {
   const added = swingOf(context, 'sets').up + (isLead ? swingOf(context, 'leadSets').up : 0)
   if (context.level === 'beginner')
     return BEGINNER.maxSets - added
-  return isBrief ? 3 : 4
+  return isBrief || FOR_FEW_REPS.includes(id) ? 3 : 4
 }

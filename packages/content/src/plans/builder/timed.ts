@@ -54,9 +54,12 @@ function intervalBlocks({ method, blocks, breakSec, interval }: IntervalRecipe, 
 function circuitBlock({ stations, count }: CircuitSession, { level, picker }: PlanContext): DraftBlock {
   const chosen: Exercise[] = []
   const fits = (exercise: Exercise): boolean => !chosen.includes(exercise) && exercise.equipment !== 'barbell'
-    && !DEMANDING.includes(exercise.id) && !chosen.slice(-1).some(previous => shareMuscle(previous, exercise))
+    && (exercise.intervalSafe || !DEMANDING.includes(exercise.id))
+    && !chosen.slice(-1).some(previous => shareMuscle(previous, exercise))
   for (const movement of stations) {
-    const exercise = chosen.length < count[level] && picker.pick(movement, fits)
+    // A drill for the core would crowd out the core station beside it.
+    const exercise = chosen.length < count[level]
+      && picker.pick(movement, one => fits(one) && !(movement === 'drill' && one.muscleGroup === 'core'))
     if (exercise)
       chosen.push(exercise)
   }

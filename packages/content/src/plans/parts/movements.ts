@@ -13,6 +13,7 @@ const LOWER_BODY = {
   'leg-press': [
     'leg-press hack-squat',
     'front-squat dumbbell-front-squat goblet-squat back-squat kettlebell-goblet-squat band-squat',
+    'bulgarian-split-squat dumbbell-lunge',
     'split-squat squat-to-reach',
   ],
   'lunge': [
@@ -73,11 +74,13 @@ const UPPER_BODY = {
   'row': [
     'barbell-row seated-cable-row chest-supported-row machine-row one-arm-row dumbbell-row kettlebell-row band-row',
     'inverted-row chin-up',
+    'dumbbell-pullover',
     'floor-row',
   ],
   'pulldown': [
     'lat-pulldown pull-up chin-up assisted-pull-up band-pulldown',
     'inverted-row dumbbell-row one-arm-row kettlebell-row',
+    'dumbbell-pullover',
     'floor-pulldown',
   ],
   'pullover': ['straight-arm-pulldown', 'dumbbell-pullover', 'superman'],
@@ -112,7 +115,7 @@ const AGAINST_THE_CLOCK = {
     'back-extension',
     'bodyweight-good-morning',
   ],
-  'fast-bridge': ['dumbbell-glute-bridge', 'seated-leg-curl', 'glute-bridge donkey-kick'],
+  'fast-bridge': ['dumbbell-glute-bridge', 'seated-leg-curl', 'single-leg-glute-bridge', 'glute-bridge'],
   'fast-push': [
     'dumbbell-floor-press band-chest-press',
     'machine-chest-press',
@@ -132,10 +135,10 @@ const AGAINST_THE_CLOCK = {
   ],
   'fast-core': ['mountain-climber bicycle-crunch shoulder-tap reverse-crunch'],
   'drill': [
-    'jump-rope high-knees jumping-jack butt-kicks shadow-boxing step-jack step-back-burpee',
-    'standing-knee-to-elbow march-on-the-spot',
+    'jump-rope high-knees jumping-jack butt-kicks shadow-boxing step-jack standing-knee-to-elbow',
+    'step-back-burpee mountain-climber',
   ],
-  'jump': ['burpee jump-squat skater-hop jump-lunge', 'step-back-burpee squat-to-reach', 'standing-knee-to-elbow'],
+  'jump': ['burpee jump-squat skater-hop jump-lunge', 'step-back-burpee squat-to-reach'],
 } as const
 
 const CARDIO = {
@@ -170,7 +173,6 @@ export const OUTGROWN_AFTER: Partial<Record<string, Level>> = {
   'knee-push-up': 'beginner',
   'kneeling-pike-push-up': 'beginner',
   'bodyweight-good-morning': 'beginner',
-  'step-jack': 'beginner',
   'bodyweight-squat': 'intermediate',
   'squat-to-reach': 'intermediate',
   'assisted-pull-up': 'intermediate',
@@ -178,7 +180,10 @@ export const OUTGROWN_AFTER: Partial<Record<string, Level>> = {
   'crunch': 'intermediate',
 }
 
-/** Form fades too fast in long sets of these, so plans with ten reps or more do without them. */
+/** These stand in for jumps, so only a low-impact plan has a use for them. */
+export const GENTLE_DRILLS: readonly string[] = ['step-jack', 'standing-knee-to-elbow']
+
+/** Form fades fast in these: they start with three sets at most, and goals with long sets do without them. */
 export const FOR_FEW_REPS: readonly string[] = ['deadlift', 'sumo-deadlift', 'push-press']
 
 /** Bodyweight moves in which a handful of reps is already hard work. */

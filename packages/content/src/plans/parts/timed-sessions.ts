@@ -105,7 +105,7 @@ const TABATA = {
   ]),
   'tabata-core': tabata('Core Tabata', FEW_BLOCKS, [
     ['fast-core', 'drill'],
-    ['plank', 'fast-lunge', 'fast-core', 'fast-bridge'],
+    ['twist', 'fast-lunge', 'fast-core', 'fast-bridge'],
     ['drill', 'abs'],
     ['jump', 'twist'],
   ]),
