@@ -7,6 +7,7 @@ export const FITNESS_INTERMEDIATE: Blueprint[] = [
     kit: 'gym',
     weeks: 6,
     week: 'full-carry+hiit - - - - - -',
+    progression: 'density',
     description: `Squat, press, pull, carry and row hard, all in one visit. It keeps every quality alive until your
       diary opens up again.`,
   },
