@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { describeCounts, describeData, isEmpty } from '@workout-plan/core/backup/describe'
 
+import { hasCode } from '@/api/errors'
 import { dateAndTime } from '@/lib/date-wording'
 import { showMessage } from '@/lib/toast'
 import { backUpOver, bringBack, isUnseen, refreshBackupMeta, restoreFrom } from '@/stores/backup-store'
@@ -53,7 +54,16 @@ async function backUp(client: QueryClient, stored: BackupMeta): Promise<void> {
     return
   if (answer === 'restore')
     await restore(client, stored)
-  await backUpOver(stored)
+  try {
+    await backUpOver(stored)
+  }
+  catch (error) {
+    // Another device backed up meanwhile, so the question is asked again about that backup.
+    const latest = hasCode(error, 'backup_conflict') ? await refreshBackupMeta() : stored
+    if (latest.revision === stored.revision)
+      throw error
+    return backUp(client, latest)
+  }
   showMessage(answer === 'restore' ? 'Restored and backed up' : 'Backed up')
 }
 

@@ -5,11 +5,13 @@ import { BACKUP_FORMAT, MAX_BACKUP_BYTES } from '@workout-plan/core/backup/schem
 import { downloadBackup, fetchBackupMeta, uploadBackup } from '@/api/backup'
 import { ApiError } from '@/api/errors'
 import { inTransaction } from '@/db/database'
+import { isLive } from '@/db/records'
 import { readUserData, writeUserData } from '@/db/user-data'
 import { discardBackupFile, writeBackupFile } from '@/lib/backup-file'
 import { nowInstant } from '@/lib/dates'
 
 import { createAccountStore } from './account-store'
+import { changeProfile } from './profile-store'
 import { forCurrentAccount } from './signed-in-store'
 
 import type { BackupMeta } from '@workout-plan/core/api/schema'
@@ -49,6 +51,11 @@ export async function backUpOver({ revision }: BackupMeta): Promise<void> {
   }
 }
 
+function followActivePlan({ activePlan }: UserData): void {
+  if (activePlan)
+    changeProfile({ activePlanId: isLive(activePlan) ? activePlan.snapshot.id : null })
+}
+
 /** Checks the whole file, then merges it in one transaction. */
 export async function restoreFrom(stored: BackupMeta): Promise<Merge> {
   if (stored.revision === 0)
@@ -62,9 +69,11 @@ export async function restoreFrom(stored: BackupMeta): Promise<Merge> {
     return result
   }))
   backupStore.save({ seenRevision: stored.revision, stored })
+  followActivePlan(merge.changes)
   return merge
 }
 
-export function bringBack(revivable: UserData): Promise<void> {
-  return inTransaction(tx => writeUserData(tx, revivable))
+export async function bringBack(revivable: UserData): Promise<void> {
+  await forCurrentAccount(inTransaction(tx => writeUserData(tx, revivable)))
+  followActivePlan(revivable)
 }
