@@ -5,9 +5,8 @@ import { beginWorkout } from '@workout-plan/core/workout/begin'
 import { stepsToday } from '@workout-plan/core/workout/progress'
 
 import { db } from '@/db/database'
-import { allRecords } from '@/db/records'
-import { userPlans } from '@/db/schema'
 import { readTrainingSettings } from '@/db/training-settings'
+import { readUserPlans } from '@/db/user-plans'
 import { localDate } from '@/lib/dates'
 import { newId } from '@/lib/ids'
 import { choose } from '@/stores/dialog-store'
@@ -55,8 +54,7 @@ export function useStartWorkout(): (start: WorkoutStart) => void {
   async function mayUse(plan: WorkoutStart['plan']): Promise<boolean> {
     if (!plan || isExpertPlan(plan))
       return !plan || demand({ to: 'useExpertPlan', plan })
-    const queryFn = (): Promise<UserPlan[]> => allRecords(db, userPlans)
-    const plans = await client.fetchQuery({ queryKey: ['userPlans', 'withDeleted'], queryFn })
+    const plans = await client.fetchQuery({ queryKey: ['userPlans'], queryFn: () => readUserPlans(db) })
     return demand({ to: 'useOwnPlan', planId: plan.id, plans })
   }
 

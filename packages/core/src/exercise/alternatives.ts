@@ -36,8 +36,8 @@ function likeness(original: Exercise, other: Exercise, level: Level = 'advanced'
     [other.muscleGroup === original.muscleGroup, 30],
     [LEVELS.indexOf(other.minLevel) <= LEVELS.indexOf(level), 25],
     [other.timed === original.timed, 15],
-    // The usual reason for a swap is that the equipment is taken.
-    [other.equipment !== original.equipment, 12],
+    // The usual reason for a swap is that the equipment is taken. The floor never is.
+    [(other.equipment === original.equipment) === (original.equipment === 'bodyweight'), 12],
     [other.compound === original.compound, 10],
     [!other.highImpact || original.highImpact, 8],
     [other.loadKind === original.loadKind, 5],

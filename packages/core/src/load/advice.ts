@@ -108,8 +108,9 @@ function addWeight({ lastKg, most, exercise, gym }: Repeat): Advice {
   return { reason: 'progress', text, loadKg }
 }
 
-function hold({ lastKg, lastReps, most, gym }: Repeat): Advice {
-  const load = lastKg > 0 ? `Stay at ${formatWeight(lastKg, gym.unit)}` : 'Add a rep where you can'
+function hold({ lastKg, lastReps, most, gym, exercise }: Repeat): Advice {
+  const kind = exercise.loadKind === 'assisted' ? ' of assistance' : ''
+  const load = lastKg > 0 ? `Stay at ${formatWeight(lastKg, gym.unit)}${kind}` : 'Add a rep where you can'
   return { reason: 'hold', text: `Last time ${lastReps.join(', ')} reps. ${load} until every set reaches ${most}.` }
 }
 

@@ -24,10 +24,10 @@ export interface SetField {
 
 export type FieldExercise = Pick<Exercise, 'loadKind' | 'equipment' | 'perSide'>
 
-const LOAD_WORDS: Record<LoadKind, { label: string, sign: string, placeholder: string }> = {
-  external: { label: 'Weight', sign: '', placeholder: '–' },
-  bodyweight: { label: 'Added weight', sign: '+', placeholder: 'Body' },
-  assisted: { label: 'Assistance', sign: '−', placeholder: '–' },
+const LOAD_WORDS: Record<LoadKind, { label: string, heading: (unit: Unit) => string, placeholder: string }> = {
+  external: { label: 'Weight', heading: unit => unit, placeholder: '–' },
+  bodyweight: { label: 'Added weight', heading: unit => `+${unit}`, placeholder: 'Body' },
+  assisted: { label: 'Assistance', heading: () => 'Assist', placeholder: '–' },
 }
 const LOGGED_SECONDS = { min: 1, max: 4 * 60 * 60 }
 const SECONDS_STEP = 5
@@ -45,11 +45,11 @@ function showWeight(kg: number | undefined, unit: Unit): string {
 }
 
 export function loadField({ loadKind, equipment }: FieldExercise, gym: Gym): SetField {
-  const { label, sign, placeholder } = LOAD_WORDS[loadKind]
+  const { label, heading, placeholder } = LOAD_WORDS[loadKind]
   return {
     name: 'loadKg',
     label,
-    heading: `${sign}${gym.unit}`,
+    heading: heading(gym.unit),
     placeholder,
     whole: false,
     read: text => readWeight(text, gym.unit, LIMITS.loggedKg, label),

@@ -10,6 +10,11 @@ import type { EffortRef } from '../timeline/steps'
 import type { SetLog } from './log-schema'
 import type { SetValues, Workout, WorkoutItem } from './workout'
 
+export interface EffortWords {
+  name: string
+  target: string
+}
+
 /** Tells a set from every other on the screen: "Bench press set 2", "Bench press warm-up set 1". */
 export function nameOfSet(item: WorkoutItem, exercise: Exercise, setIndex: number): string {
   return `${exercise.name} ${item.role === 'warmup' ? 'warm-up ' : ''}set ${setIndex + 1}`
@@ -28,13 +33,13 @@ export function formatRounds(item: WorkoutItem): string {
   return roundsOf(item) > 1 ? `${roundsOf(item)} × ${work}` : work
 }
 
-/** "Bench press, set 2 of 3: 50 kg × 10". */
-export function effortInWords(workout: Workout, ref: EffortRef, unit: Unit): string {
+/** "Bench press, set 2" and "50 kg × 10". */
+export function effortInWords(workout: Workout, ref: EffortRef, unit: Unit): EffortWords | undefined {
   const item = itemOf(workout, ref.itemId)
   if (!item)
-    return ''
+    return undefined
   const exercise = exerciseOf(workout, item)
-  const place = item.sets > 1 ? `, ${item.leadsUpTo ? 'warm-up' : 'set'} ${ref.setIndex + 1} of ${item.sets}` : ''
+  const place = item.sets > 1 ? `, ${item.leadsUpTo ? 'warm-up' : 'set'} ${ref.setIndex + 1}` : ''
   const target = item.workSec === undefined ? formatValues(valuesOf(workout, ref), exercise, unit) : formatRounds(item)
-  return `${exercise.name}${place}: ${target}`
+  return { name: exercise.name + place, target }
 }

@@ -3,7 +3,6 @@ import { countOf } from '@workout-plan/core/model/labels'
 import { formatWeight } from '@workout-plan/core/units/weight'
 import { formatMinutes } from '@workout-plan/core/workout/summary'
 
-import { Badge } from '@/components/ui/badge'
 import { TappableCard } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Row, Stack } from '@/components/ui/layout'
@@ -28,11 +27,13 @@ export function LogRow({ log }: { log: LogSummary }): ReactElement {
     >
       <Row>
         <Stack gap="none" grow>
-          <Text variant="small" color="secondary">{day}</Text>
+          <Row wrap gap="xs" justify="space-between">
+            <Text variant="small" color="secondary">{day}</Text>
+            {isPartial && <Text variant="small" weight="medium" color="warning">Partial</Text>}
+          </Row>
           <Text weight="bold">{log.sessionName}</Text>
           <Text variant="small" color="secondary">{facts.join(' · ')}</Text>
         </Stack>
-        {isPartial && <Badge label="Partial" tone="warning" />}
         <Icon name="chevron-forward" size={18} color="muted" />
       </Row>
     </TappableCard>

@@ -105,7 +105,7 @@ export function ExerciseCard({ item, gym, seat }: ExerciseCardProps): ReactEleme
           <LoadAdvice item={item} gym={gym} />
         </>
       )}
-      <View style={styles.sets}>
+      <View key={exercise.id} style={styles.sets}>
         {!isTimed && setIndexes.length > 0 && <SetHeadings fields={fieldsOf(exercise, false, gym)} />}
         {setIndexes.map(setIndex => <SetOfItem key={setIndex} item={item} setIndex={setIndex} gym={gym} />)}
         {item.skipped

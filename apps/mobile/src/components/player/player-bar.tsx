@@ -25,9 +25,9 @@ export function PlayerBar({ onMinimise, onFinish }: { onMinimise: () => void, on
           <Text role="heading" aria-level={1} variant="large" weight="bold" maxScale={1.15} numberOfLines={1}>
             {name}
           </Text>
-          <Row gap="none">
+          <Row gap="xs">
             <Elapsed {...DETAIL} style={{ flexShrink: 0 }} />
-            <Text {...DETAIL} tabular>{` · ${done} of ${total}`}</Text>
+            <Text {...DETAIL} tabular>{`· ${done} of ${total}`}</Text>
           </Row>
         </Stack>
         <Button small label="Finish" onPress={onFinish} />

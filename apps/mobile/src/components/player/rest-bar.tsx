@@ -1,5 +1,6 @@
 import { ADJUST_SEC } from '@workout-plan/core/timer/controls'
 import { isIntervalRun } from '@workout-plan/core/timer/reading'
+import { useDeferredValue } from 'react'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
@@ -14,7 +15,7 @@ import { playerViewStore } from '@/stores/player-view-store'
 import { dispatchWorkout } from '@/stores/workout-store'
 
 import { Countdown, phaseWord } from './countdown'
-import { useNextInWords } from './use-next-in-words'
+import { NextLine } from './next-line'
 
 import type { TimerControl } from '@workout-plan/core/timer/controls'
 import type { Timer } from '@workout-plan/core/timer/timer'
@@ -67,8 +68,8 @@ function RestControls({ paused }: { paused: boolean }): ReactElement {
 /** The rest between sets, or the way back to an interval timer that runs on behind the list. */
 export function RestBar({ timer }: { timer: Timer }): ReactElement {
   const { colors } = useTheme()
-  const next = useNextInWords()
-  const isTyping = useStore(playerViewStore, view => view.editingKey !== undefined)
+  // The keyboard needs the room, and the user is looking at the set anyway.
+  const isTyping = useDeferredValue(useStore(playerViewStore, view => view.editingKey !== undefined))
   const isInterval = isIntervalRun(timer)
   return (
     <Card role="group" aria-label="Rest timer" style={[styles.bar, { borderWidth: 1, borderColor: colors.accent }]}>
@@ -81,9 +82,7 @@ export function RestBar({ timer }: { timer: Timer }): ReactElement {
           ? <Button small label="Open timer" onPress={() => playerViewStore.setState({ listOverTimer: false })} />
           : <RestControls paused={timer.paused} />}
       </Row>
-      {!!next && !isInterval && !isTyping && (
-        <Text variant="small" color="secondary" maxScale={1.2} numberOfLines={2}>{`Next: ${next}`}</Text>
-      )}
+      {!isInterval && !isTyping && <NextLine color="secondary" withTarget />}
     </Card>
   )
 }

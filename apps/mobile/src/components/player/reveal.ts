@@ -7,7 +7,7 @@ import type { ScrollView, ScrollViewProps, View } from 'react-native'
 
 type Reveal = (row: View | null) => void
 
-/** Room for the exercise's name above a set that is scrolled to from below. */
+/** Room for the exercise's name above a set that is scrolled to. */
 const HEADROOM = 140
 
 export const RevealContext = createContext<Reveal>(() => {})
@@ -16,40 +16,44 @@ interface RevealingList {
   reveal: Reveal
   scrollRef: RefObject<ScrollView | null>
   contentRef: RefObject<View | null>
-  listeners: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'onScrollBeginDrag'>
+  listeners: Pick<ScrollViewProps, 'onLayout' | 'onScroll'>
 }
 
-/** Keeps one row in view: when it is asked to, and again when the keyboard or the rest bar takes room. */
+/** Scrolls a row into view, and keeps it there when the keyboard or the rest bar takes its room. */
 export function useRevealingList(): RevealingList {
   const scrollRef = useRef<ScrollView>(null)
   const contentRef = useRef<View>(null)
   const windowRef = useRef({ top: 0, height: 0 })
   const keptRef = useRef<View>(null)
 
-  function reveal(row: View | null): void {
-    keptRef.current = row
+  /** `formerHeight` leaves a row alone that the user had scrolled away from before the window shrank. */
+  function scrollToKept(formerHeight?: number): void {
+    const row = keptRef.current
     if (!contentRef.current || windowRef.current.height === 0)
       return
     row?.measureLayout(contentRef.current, (...[, rowTop, , rowHeight]) => {
       const { top, height } = windowRef.current
-      const highest = Math.min(rowTop, rowTop + rowHeight + SPACE.lg - height)
-      if (rowHeight > 0 && (top < highest || top > rowTop))
-        scrollRef.current?.scrollTo({ y: Math.max(0, highest, top > rowTop ? rowTop - HEADROOM : 0) })
+      const wasLeft = formerHeight !== undefined && (rowTop < top || rowTop > top + formerHeight)
+      const least = Math.min(rowTop, rowTop + rowHeight + SPACE.lg - height)
+      if (row === keptRef.current && rowHeight > 0 && !wasLeft && (top < least || top > rowTop))
+        scrollRef.current?.scrollTo({ y: Math.max(0, least, rowTop - Math.max(HEADROOM, (height - rowHeight) / 2)) })
     })
   }
 
   return {
-    reveal,
     scrollRef,
     contentRef,
+    reveal(row) {
+      keptRef.current = row
+      scrollToKept()
+    },
     listeners: {
       onScroll: ({ nativeEvent }) => void (windowRef.current.top = nativeEvent.contentOffset.y),
-      onScrollBeginDrag: () => void (keptRef.current = null),
       onLayout({ nativeEvent: { layout } }) {
-        const hadRoom = windowRef.current.height
+        const formerHeight = windowRef.current.height
         windowRef.current.height = layout.height
-        if (hadRoom === 0 || layout.height < hadRoom)
-          reveal(keptRef.current)
+        if (formerHeight === 0 || layout.height < formerHeight)
+          scrollToKept(formerHeight || undefined)
       },
     },
   }

@@ -19,8 +19,9 @@ export const grid = StyleSheet.create({
   // Large text leaves no room beside the inputs, so the set's number and last time get a line above them.
   wrapped: { flexWrap: 'wrap' },
   ownLine: { flexBasis: '100%' },
-  lead: { flexGrow: 3, flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  field: { flexGrow: 2, flexBasis: 0 },
+  lead: { flexGrow: 3.5, flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  load: { flexGrow: 2, flexBasis: 0 },
+  count: { flexGrow: 1.65, flexBasis: 0 },
   number: { minWidth: 26, flexShrink: 0 },
   tick: { width: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.lg },
 })
@@ -41,8 +42,8 @@ export function SetHeadings({ fields }: { fields: readonly SetField[] }): ReactE
           <Text variant="caption" color="muted">Last</Text>
         </View>
       )}
-      {fields.map(({ name, heading }) => (
-        <Text key={name} variant="caption" color="muted" center style={grid.field}>{heading}</Text>
+      {fields.map(({ name, heading, whole }) => (
+        <Text key={name} variant="caption" color="muted" center style={whole ? grid.count : grid.load}>{heading}</Text>
       ))}
       <View style={grid.tick} />
     </View>
@@ -60,7 +61,7 @@ export function SetInput({ field, setName, inputs, done }: SetInputProps): React
   return (
     <NumberInput
       label={`${field.label}, ${setName}`}
-      style={[grid.field, styles.input, done && styles.logged]}
+      style={[field.whole ? grid.count : grid.load, styles.input, done && styles.logged]}
       {...inputs.propsOf(field)}
     />
   )

@@ -39,7 +39,9 @@ export function SetLead({ effort, setName, text, detail, short }: SetLeadProps):
       style={[grid.lead, largeText && !short && grid.ownLine]}
       onPress={() => void offerRemoval(effort, setName, detail)}
     >
-      <Text weight="bold" tabular center style={grid.number}>{effort.setIndex + 1}</Text>
+      <Text weight="bold" tabular center style={grid.number}>
+        {`${largeText && !short ? 'Set ' : ''}${effort.setIndex + 1}`}
+      </Text>
       <Text variant="small" color="secondary" numberOfLines={2}>{text}</Text>
     </Tappable>
   )

@@ -125,7 +125,7 @@ export function TimedSetRow({ item, setIndex, gym }: SetRowProps): ReactElement 
             <Text aria-hidden variant="small" color="secondary">{load.heading}</Text>
           </>
         )}
-        {!done && !isNext && <IconButton icon="play" variant="secondary" {...start} />}
+        {isNext || done ? <View style={grid.tick} /> : <IconButton icon="play" variant="secondary" {...start} />}
         <SetTick setName={setName} done={done} isNext={false} onPress={toggle} />
       </View>
       <FieldError message={inputs.message} />

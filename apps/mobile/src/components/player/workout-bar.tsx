@@ -13,7 +13,7 @@ import { useWorkout } from '@/stores/workout-store'
 
 import { Countdown, phaseWord } from './countdown'
 import { Elapsed } from './elapsed'
-import { useNextInWords } from './use-next-in-words'
+import { NextLine } from './next-line'
 
 import type { ReactElement } from 'react'
 
@@ -36,7 +36,6 @@ export function WorkoutBar(): ReactElement {
   const navigation = useNavigation()
   const name = useWorkout(workout => workout.sessionName)
   const timer = useWorkout(workout => workout.timer)
-  const next = useNextInWords()
   const open = (): void => navigation.navigate('Player')
 
   useEffect(() => {
@@ -50,7 +49,7 @@ export function WorkoutBar(): ReactElement {
         <Icon name="chevron-up" color="onFill" />
         <Stack gap="none" grow>
           <Text {...INK} weight="bold">{timer ? `${phaseWord(timer)} · ${name}` : name}</Text>
-          <Text {...INK} variant="small">{next ?? 'Ready to finish'}</Text>
+          <NextLine color="onFill" />
         </Stack>
         {timer ? <Countdown {...INK} timer={timer} variant="heading" /> : <Elapsed {...INK} variant="large" />}
       </Tappable>

@@ -20,11 +20,11 @@ export function DialogHost(): ReactElement | null {
   const isMenu = options.some(option => option.icon)
   const sideBySide = options.length === 1
   const cancelPill = <Button label={cancelLabel} variant="secondary" grow={sideBySide} onPress={cancel} />
-  const pills = options.map(({ label, danger, value }) => (
+  const pills = options.map(({ label, danger, value }, index) => (
     <Button
       key={label}
       label={label}
-      variant={danger ? 'danger' : 'primary'}
+      variant={danger ? 'danger' : index === 0 ? 'primary' : 'secondary'}
       grow={sideBySide}
       onPress={() => answer(value)}
     />
