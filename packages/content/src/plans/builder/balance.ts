@@ -16,6 +16,7 @@ const MIN_SETS = 2
 /** Each major area's sets, then its direct sets, then how far pulling is ahead of the share that it must reach. */
 type Tally = number[]
 
+/** A block as the balancing sees it: a number of sets that can be turned up or down. */
 interface Dial {
   block: DraftBlock
   sets: number

@@ -38,13 +38,13 @@ const MARCH = 'march-on-the-spot'
 const DRILL_SEC = 40
 const PULSE_SEC = { floor: 150, machine: 180, beforeAllOut: 480, afterwards: 120 }
 
-function itemsOf({ blocks }: DraftSession): DraftItem[] {
-  return blocks.flatMap(block => block.items)
+function firstItem({ blocks }: DraftSession): DraftItem | undefined {
+  return blocks[0]?.items[0]
 }
 
-function regionOf(session: DraftSession): Region {
+function regionOf({ blocks }: DraftSession): Region {
   const works = (muscles: readonly Muscle[]): boolean =>
-    itemsOf(session).some(({ exercise }) => muscles.includes(exercise.muscleGroup))
+    blocks.some(({ items }) => items.some(({ exercise }) => muscles.includes(exercise.muscleGroup)))
   if (!works(UPPER_BODY))
     return 'lower'
   return works(LEGS) ? 'whole' : 'upper'
@@ -57,7 +57,7 @@ function gentleForm(item: DraftItem | undefined, { picker }: PlanContext): Exerc
 
 function pulseRaiser(session: DraftSession, context: PlanContext): DraftItem {
   const { picker, gear } = context
-  const [first] = itemsOf(session)
+  const first = firstItem(session)
   const machine = regionOf(session) === 'upper' ? 'rowing-machine' : 'exercise-bike'
   const exercise = gentleForm(first, context) ?? picker.exercise(gear.includes('cardio_machine') ? machine : MARCH)
   const usual = exercise.id === MARCH ? PULSE_SEC.floor : PULSE_SEC.machine
@@ -69,7 +69,7 @@ function pulseRaiser(session: DraftSession, context: PlanContext): DraftItem {
 
 /** Lighter sets of the first lift, where it is a loaded compound one. */
 function rampUp(session: DraftSession): DraftItem[] {
-  const [first] = itemsOf(session)
+  const first = firstItem(session)
   if (!first?.reps || !first.exercise.compound || first.exercise.loadKind !== 'external' || session.isBrief)
     return []
   const isHeavy = first.exercise.equipment === 'barbell' || first.tier !== undefined

@@ -90,11 +90,11 @@ function superset([one, other]: Pair, place: Place, choose: Choose, context: Pla
   if (!first || !second)
     return [first, second].flatMap(exercise => exercise ? [straightSets(exercise, place, context)] : [])
   const sets = Math.max(startingSets(first, place, context), startingSets(second, place, context))
-  // Nobody lifts their heaviest with a second exercise waiting, so a pair has no lead lift.
-  const unhurried = { ...place, isLead: false }
+  // Nobody lifts their heaviest with a second exercise waiting, so neither gets a lead lift's low reps.
+  const supporting = { ...place, isLead: false }
   const items = [
-    { ...prescribe(first, sets, unhurried, context), restSec: CHANGEOVER_SEC },
-    { ...prescribe(second, sets, unhurried, context), restSec: pairRest([first, second], place, context) },
+    { ...prescribe(first, sets, supporting, context), restSec: CHANGEOVER_SEC },
+    { ...prescribe(second, sets, supporting, context), restSec: pairRest([first, second], place, context) },
   ]
   return [{ method: 'supersets', items, maxSets: mostSets(first, place, context) }]
 }
