@@ -26,7 +26,7 @@ function showErrors(editor: Editor, errors: DraftError[]): void {
 function askToLeave(): Promise<'keep' | 'discard' | undefined> {
   return choose({
     title: 'Leave without saving?',
-    message: 'A draft waits for you in My Plans.',
+    message: 'You can go on with a draft from My Plans.',
     options: [
       { value: 'keep', label: 'Keep as a draft' },
       { value: 'discard', label: 'Discard changes', danger: true },

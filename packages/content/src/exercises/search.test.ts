@@ -6,7 +6,7 @@ import { expect, it } from 'vitest'
 
 import { EXERCISES } from './library'
 
-const search = createExerciseSearch(EXERCISES)
+const search = createExerciseSearch([...EXERCISES].reverse())
 const best = (text: string) => search({ text })[0]?.id
 
 it.each([
@@ -19,6 +19,7 @@ it.each([
   ['dead lift', 'deadlift'],
   ['deadlfit', 'deadlift'],
   ['dumbell curls', 'dumbbell-curl'],
+  ['curl', 'barbell-curl'],
   ['db row', 'dumbbell-row'],
   ['pullups', 'pull-up'],
   ['farmer\'s', 'farmers-carry'],

@@ -17,6 +17,7 @@ const SLOTS: readonly Slot[] = [
   { compound: false, equipment: ['cable', 'machine', 'dumbbell', 'band', 'barbell'] },
 ]
 
+const ONE_SIDED = 0.5
 const ABOVE_LEVEL = 10
 const WRONG_KIND = 20
 
@@ -31,6 +32,9 @@ function suitsLevel(exercise: Exercise, { level }: EditContext): boolean {
 const isConditioning = ({ pattern }: Exercise): boolean => pattern === 'cardio' || pattern === 'jump'
 const isStretch = ({ pattern, name }: Exercise): boolean => pattern === 'mobility' && /stretch|pose/i.test(name)
 
+/** Whatever works more of the body comes first, so that a walk does not lead a Tabata. */
+const vigour = (exercise: Exercise): number => exercise.secondaryMuscles.length + (exercise.highImpact ? 2 : 0)
+
 const SUITS = {
   intervals: exercise => exercise.intervalSafe && isConditioning(exercise),
   warmup: exercise => !exercise.highImpact && exercise.timed
@@ -40,7 +44,9 @@ const SUITS = {
 
 /** What to offer first for a part of a session, for this user in this gym. */
 export function suggestFor(part: keyof typeof SUITS, context: EditContext, gear: readonly Gear[]): Exercise[] {
-  return withinReach(context, gear).filter(exercise => SUITS[part](exercise) && suitsLevel(exercise, context))
+  return withinReach(context, gear)
+    .filter(exercise => SUITS[part](exercise) && suitsLevel(exercise, context))
+    .sort((a, b) => vigour(b) - vigour(a))
 }
 
 /** Heavy, moderate and slow for one muscle, from what the user's gym has. Fewer where the library runs out. */
@@ -51,6 +57,7 @@ export function suggestHatfield(muscle: Muscle, context: EditContext, gear: read
   function cost(exercise: Exercise, { compound, equipment }: Slot): number {
     const place = equipment.indexOf(exercise.equipment)
     return (place < 0 ? equipment.length : place)
+      + (exercise.perSide ? ONE_SIDED : 0)
       + (exercise.compound === compound ? 0 : WRONG_KIND)
       + (suitsLevel(exercise, context) ? 0 : ABOVE_LEVEL)
   }

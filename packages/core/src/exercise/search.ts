@@ -44,6 +44,7 @@ const BODY_PARTS: Partial<Record<Muscle, string>> = {
   calves: 'legs',
   core: 'abs',
 }
+const USUAL_EQUIPMENT: readonly Equipment[] = ['barbell', 'dumbbell', 'machine', 'cable', 'bodyweight']
 const SHORTEST_LOOSE_WORD = 3
 const LONGEST_QUERY = 80
 // Two swapped letters in a word of five count as two errors.
@@ -98,6 +99,11 @@ function entryCost({ exercise, labels, tags }: Entry, words: readonly string[], 
   )))
 }
 
+/** Settles equal matches: "curl" more likely means a bar or dumbbells than a band. */
+function rarity({ equipment }: Exercise): number {
+  return USUAL_EQUIPMENT.includes(equipment) ? USUAL_EQUIPMENT.indexOf(equipment) : USUAL_EQUIPMENT.length
+}
+
 function passesFilters(exercise: Exercise, { muscle, equipment, gear }: ExerciseQuery): boolean {
   const pieces: Equipment[] = [exercise.equipment, ...exercise.needs]
   return (muscle === undefined || exercise.muscleGroup === muscle)
@@ -110,9 +116,9 @@ function passesFilters(exercise: Exercise, { muscle, equipment, gear }: Exercise
  * Fuse runs over the distinct words, and only for a word that is not spelt as it stands, which keeps a keystroke cheap.
  */
 export function createExerciseSearch(exercises: Iterable<Exercise>): ExerciseSearch {
-  const entries = [...exercises].filter(exercise => !exercise.retired).map(toEntry)
-  const alphabet = entries.map(({ exercise }) => exercise)
+  const alphabet = [...exercises].filter(exercise => !exercise.retired)
     .sort((a, b) => a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1)
+  const entries = [...alphabet].sort((a, b) => rarity(a) - rarity(b)).map(toEntry)
   const singleWords = new Set(entries.flatMap(({ labels, tags }) => [...tags, ...labels.flatMap(({ words }) => words)]))
   const terms = [...new Set([...singleWords, ...entries.flatMap(({ labels }) => labels.flatMap(label => label.terms))])]
   const fuse = new Fuse(terms, { includeScore: true, threshold: TYPO_SHARE, ignoreFieldNorm: true, distance: 10 })

@@ -20,7 +20,7 @@ const LABELS: Record<ItemNumber, string> = {
   workSec: 'Work (s)',
   rounds: 'Rounds',
   restSec: 'Rest (s)',
-  setRestSec: 'Rest after each set (s)',
+  setRestSec: 'Extra rest between sets (s)',
 }
 
 const LAP_LABELS = { ...LABELS, sets: 'Laps', setRestSec: 'Rest after each lap (s)' }

@@ -22,7 +22,7 @@ async function changeMethod(editor: Editor): Promise<void> {
   const draft = editor.getState().history.present
   const method = await choose({
     title: 'Training method',
-    message: 'It fills in the numbers of the exercises that you add.',
+    message: 'It sets the numbers for new exercises.',
     options: METHODS.map(value => ({
       value,
       label: METHOD_LABELS[value],

@@ -84,6 +84,7 @@ function SelectionBar({ selected, total, onSelectAll, onClear }: SelectionBarPro
   const workbench = useWorkbench()
   const { editor, context } = workbench
   const ids = selected.map(item => item.id)
+  const isEmpty = ids.length === 0
   const blockIds = selected.flatMap(item => item.block?.id ?? [])
 
   function group(method: GroupMethod): void {
@@ -111,8 +112,8 @@ function SelectionBar({ selected, total, onSelectAll, onClear }: SelectionBarPro
       <Row wrap gap="xs">
         <Button {...pill} label="Superset" disabled={ids.length < 2} onPress={() => group('supersets')} />
         <Button {...pill} label="Circuit" disabled={ids.length < 2} onPress={() => group('circuit')} />
-        <Button {...pill} label="Change" disabled={ids.length < 1} onPress={() => editor.open({ kind: 'items', ids })} />
-        <IconButton label="More" icon="ellipsis-horizontal" variant="secondary" disabled={ids.length < 1} onPress={showMore} />
+        <Button {...pill} label="Change" disabled={isEmpty} onPress={() => editor.open({ kind: 'items', ids })} />
+        <IconButton label="More" icon="ellipsis-horizontal" variant="secondary" disabled={isEmpty} onPress={showMore} />
       </Row>
     </>
   )

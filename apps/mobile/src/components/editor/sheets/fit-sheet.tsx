@@ -1,6 +1,6 @@
 import { listOf } from '@workout-plan/core/coaching/wording'
 import { fitToGear, outOfReach } from '@workout-plan/core/editor/fit-gear'
-import { gearInWords } from '@workout-plan/core/finder/wording'
+import { EQUIPMENT_LABELS } from '@workout-plan/core/model/labels'
 import { useState } from 'react'
 
 import { GearSheet } from '@/components/plan/gear-sheet'
@@ -44,7 +44,7 @@ export function FitSheet({ onClose }: { onClose: () => void }): ReactElement {
       <ListRow
         icon="barbell-outline"
         label="My equipment"
-        hint={gearInWords(gear)}
+        hint={gear.map(piece => EQUIPMENT_LABELS[piece]).join(', ') || 'None'}
         onPress={() => setChoosesGear(true)}
       />
       {proposal === draft && left.length === 0 && <Text center>You have all that this plan needs.</Text>}
