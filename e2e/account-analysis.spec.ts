@@ -2,12 +2,12 @@ import { toKg } from '@workout-plan/core/units/weight'
 
 import { expectAccessible } from './support/accessibility'
 import { openTab } from './support/app'
+import { button } from './support/player'
 import { sampleLog, sampleSets } from './support/samples'
 import { seed } from './support/seed'
 import { expect, test } from './support/test'
 
 const card = (page, name) => page.getByRole('group', { name, exact: true })
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const today = () => new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/London' })
 const logToday = (sets, fields = {}) => sampleLog(0, sets, { localDate: today(), ...fields })
 

@@ -1,11 +1,11 @@
 import { goOffline, openTab, signIn } from './support/app'
 import { endTrial, paywall, purchaseElsewhere, subscribe } from './support/billing'
 import { PLANS } from './support/catalogue'
+import { button } from './support/player'
 import { sampleLog, samplePlan, sampleSets, withActive } from './support/samples'
 import { restoreBackup, restoreButton, seed, uploadBackup } from './support/seed'
 import { expect, test } from './support/test'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const backUpButton = page => page.getByRole('button', { name: /^Back up now/ })
 const isDownload = url => url.pathname === '/backup'
 

@@ -1,9 +1,9 @@
 import { expectAccessible } from './support/accessibility'
 import { goOffline, openTab } from './support/app'
 import { endTrial, paywall, purchaseElsewhere, setBillingSwitches, subscribe } from './support/billing'
+import { button } from './support/player'
 import { expect, test } from './support/test'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const subscribeButton = page => page.getByRole('button', { name: /^Subscribe for/ })
 const OFFLINE = 'You\'re offline, try again later'
 

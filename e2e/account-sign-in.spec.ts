@@ -1,27 +1,18 @@
 import { createAccount } from './support/account'
 import { authorise, goOffline, openTab } from './support/app'
 import { endTrial, subscribe } from './support/billing'
+import { button } from './support/player'
 import { sampleLog, samplePlan, sampleSets, withActive } from './support/samples'
 import { seed } from './support/seed'
 import { expect, test } from './support/test'
+import { spoilTokens } from './support/tokens'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const PLAN_NAME = 'Plan of the first account'
 
 function seedTraining(page, user) {
   const plan = samplePlan({ Legs: [{ exerciseId: 'back-squat' }] }, { name: PLAN_NAME })
   const logs = [sampleLog(1, sampleSets('back-squat', 3, { weightKg: 50, reps: 10 }))]
   return seed(page, user, { ...withActive(plan), logs })
-}
-
-/** Makes the backend refuse the stored tokens, as it does once they have expired. */
-function spoilTokens(page, ...names) {
-  return page.evaluate((spoilt) => {
-    const tokens = JSON.parse(localStorage.getItem('tokens'))
-    for (const name of spoilt)
-      tokens[name] = 'expired'
-    localStorage.setItem('tokens', JSON.stringify(tokens))
-  }, names)
 }
 
 /** The backend gets the request and acts on it; the app gets no answer. */

@@ -1,9 +1,9 @@
 import { goOffline, openTab } from './support/app'
 import { subscribe } from './support/billing'
+import { button } from './support/player'
 import { expect, test } from './support/test'
 
 const HOUR_MS = 3_600_000
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const charts = page => page.getByText('Log a workout to see charts')
 const connectionNeeded = page => page.getByRole('heading', { name: 'A connection is needed' })
 
