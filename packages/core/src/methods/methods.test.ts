@@ -7,7 +7,7 @@ import { estimateSeconds } from '../timeline/estimate'
 import { stepsOf } from '../timeline/steps'
 import { guideSample } from './guides'
 import { HIIT_PRESETS } from './presets'
-import { defaultQuickStart, quickSession, unevenTurns } from './quick-start'
+import { defaultQuickStart, quickSession, readQuickField, unevenTurns } from './quick-start'
 import { rhythmOf } from './rhythm'
 import { beatAt, paceOf } from './tempo'
 
@@ -61,6 +61,17 @@ describe('the quick start', () => {
   })
 })
 
+describe('a quick start’s fields', () => {
+  it.each([
+    [' 45 ', 45],
+    ['', 'Work: type a number from 5 to 600'],
+    ['4', 'Work must be 5–600 seconds'],
+    ['7,5', 'Work: type a whole number, such as 12'],
+  ])('read "%s" as %s', (text, expected) => {
+    expect(readQuickField('workSec', text)).toBe(expected)
+  })
+})
+
 describe('the picture of a rhythm', () => {
   it('has a bar for each effort, with the rests as gaps', () => {
     const { bars, totalSec, workSec } = rhythmOf(guideSample('tabata'), NAMED_EXERCISES)
@@ -69,6 +80,11 @@ describe('the picture of a rhythm', () => {
       { startSec: 0, seconds: 20, height: 1, shade: 'first' },
       { startSec: 30, seconds: 20, height: 1, shade: 'second' },
     ])
+  })
+
+  it('draws the walk to the next exercise as a gap', () => {
+    expect(rhythmOf(guideSample('hatfield'), NAMED_EXERCISES).bars.map(bar => bar.seconds))
+      .toEqual([15, 15, 40.5, 40.5, 112.5, 112.5])
   })
 })
 

@@ -39,11 +39,11 @@ export function rhythmOf(items: readonly PlanItem[], library: ExerciseLibrary): 
     return [item.id, { height: heightOf(item), shade: item.role === 'main' ? shade : 'gentle' } as const]
   }))
   const rhythm: Rhythm = { bars: [], totalSec: 0, workSec: 0 }
-  for (const { step, seconds } of estimateSteps(items, library)) {
+  for (const { step, seconds, setUpSec } of estimateSteps(items, library)) {
     const look = looks.get(step.itemId)
     if (look && isEffort(step)) {
-      rhythm.bars.push({ startSec: rhythm.totalSec, seconds, ...look })
-      rhythm.workSec += seconds
+      rhythm.bars.push({ startSec: rhythm.totalSec + setUpSec, seconds: seconds - setUpSec, ...look })
+      rhythm.workSec += seconds - setUpSec
     }
     rhythm.totalSec += seconds
   }

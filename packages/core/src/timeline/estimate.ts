@@ -11,6 +11,8 @@ const CHANGE_OF_GROUP_SEC = 45
 export interface EstimatedStep {
   step: Step
   seconds: number
+  /** The part of `seconds` that goes on getting there. */
+  setUpSec: number
 }
 
 function repSetSeconds(item: PlanItem, library: ExerciseLibrary): number {
@@ -26,9 +28,10 @@ export function estimateSteps(items: readonly PlanItem[], library: ExerciseLibra
   const repSeconds = new Map(items.map(item => [item.id, repSetSeconds(item, library)]))
   return stepsOf(items).map((step, index, steps) => {
     if (step.kind !== 'reps')
-      return { step, seconds: step.seconds }
+      return { step, seconds: step.seconds, setUpSec: 0 }
     const changesGroup = index > 0 && steps[index - 1]?.groupIndex !== step.groupIndex
-    return { step, seconds: (repSeconds.get(step.itemId) ?? 0) + (changesGroup ? CHANGE_OF_GROUP_SEC : 0) }
+    const setUpSec = changesGroup ? CHANGE_OF_GROUP_SEC : 0
+    return { step, seconds: (repSeconds.get(step.itemId) ?? 0) + setUpSec, setUpSec }
   })
 }
 

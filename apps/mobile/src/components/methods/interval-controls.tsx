@@ -18,8 +18,6 @@ const styles = StyleSheet.create({
   adjust: {
     position: 'absolute',
     bottom: 0,
-    width: 52,
-    height: 52,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
@@ -37,7 +35,8 @@ function stop(): void {
 /** They sit in the corners that the dial leaves free. */
 export function AdjustButtons(): ReactElement {
   const { colors } = useTheme()
-  const look = [styles.adjust, { backgroundColor: colors.input }]
+  const size = useStageRoom() === 'roomy' ? 56 : TOUCH_SIZE
+  const look = [styles.adjust, { width: size, height: size, backgroundColor: colors.input }]
   return (
     <>
       <Tappable label={`Take off ${ADJUST_SEC} seconds`} style={[look, { left: 0 }]} onPress={press('shorten')}>

@@ -18,23 +18,26 @@ import type { PhaseKind } from '@workout-plan/core/timer/reading'
 import type { Scene } from '@workout-plan/core/timer/scene'
 import type { ReactElement } from 'react'
 
+const LONG_NAME = 18
+
 const SIZES = {
-  roomy: { panel: 216, gap: 'md', row: 104, thumb: 88, name: 'display', next: 'heading', scale: STAGE_TEXT_SCALE },
-  tight: { panel: 140, gap: 'xs', row: 56, thumb: 52, name: 'heading', next: 'large', scale: 1 },
+  roomy: { panel: 216, gap: 'md', row: 104, thumb: 88, name: 'display', longName: 'title', next: 'heading' },
+  tight: { panel: 140, gap: 'xs', row: 56, thumb: 52, name: 'heading', longName: 'heading', next: 'large' },
 } as const
 
 type Sizes = typeof SIZES[keyof typeof SIZES]
 
 function WorkNotes({ scene, step, sizes }: { scene: Scene, step: TimedStep, sizes: Sizes }): ReactElement {
   const unit = useUnit()
+  const scale = sizes === SIZES.roomy ? STAGE_TEXT_SCALE : 1
   const loadKg = useWorkout(workout => valuesOf(workout, step).loadKg)
   const lastReps = useWorkout(workout => lastTimeOf(workout, step)?.reps)
   const facts = [loadKg && formatWeight(loadKg, unit), lastReps && `Last time ${lastReps} reps`].filter(Boolean)
   return (
     <Stack gap="xs">
       <Text variant={sizes.next} maxScale={1} numberOfLines={1}>{scene.next}</Text>
-      {scene.advice && <Text maxScale={sizes.scale} numberOfLines={1}>{scene.advice}</Text>}
-      {facts.length > 0 && <Text maxScale={sizes.scale} numberOfLines={1}>{facts.join(' · ')}</Text>}
+      {scene.advice && <Text maxScale={scale} numberOfLines={1}>{scene.advice}</Text>}
+      {facts.length > 0 && <Text maxScale={scale} numberOfLines={1}>{facts.join(' · ')}</Text>}
     </Stack>
   )
 }
@@ -53,14 +56,16 @@ export function IntervalPanel({ scene, step, phase, onNote }: IntervalPanelProps
   const { featured, place } = scene
   const name = featured?.name ?? 'Finish'
   const isResting = phase === 'rest' || phase === 'setRest'
-  const lines = phase === 'work' || sizes === SIZES.roomy ? 2 : 1
+  const hasCaption = phase !== 'work' && sizes === SIZES.roomy
   return (
     <Stack gap={sizes.gap} style={{ height: sizes.panel }}>
       <Row gap="md" style={{ height: sizes.row }}>
         {featured && <ExerciseThumb exercise={exerciseOf(workout, featured.item)} size={sizes.thumb} />}
         <Stack gap="none" grow>
-          {phase !== 'work' && <Text weight="medium" maxScale={1}>Next</Text>}
-          <Text variant={sizes.name} maxScale={1} numberOfLines={lines}>{name}</Text>
+          {hasCaption && <Text weight="medium" maxScale={1}>Next</Text>}
+          <Text variant={name.length > LONG_NAME ? sizes.longName : sizes.name} maxScale={1} numberOfLines={2}>
+            {phase === 'work' || hasCaption ? name : `Next: ${name}`}
+          </Text>
         </Stack>
       </Row>
       {phase === 'work' && <WorkNotes scene={scene} step={step} sizes={sizes} />}

@@ -20,7 +20,7 @@ import { IntervalPanel } from './interval-panel'
 import { MethodGuideButton } from './method-guide-button'
 import { RoundPips } from './round-pips'
 import { RoundSheet } from './round-sheet'
-import { Stage } from './stage'
+import { Stage, useStageRoom } from './stage'
 
 import type { StageTone } from '@/config/stage-tones'
 import type { EffortRef } from '@workout-plan/core/timeline/steps'
@@ -40,6 +40,7 @@ const TONES: Record<Mood, StageTone> = {
 /** The running workout's timer, full screen, for a phone that lies on the floor. */
 export function IntervalView({ onMinimise }: { onMinimise: () => void }): ReactElement | null {
   const theme = useTheme()
+  const room = useStageRoom()
   const workout = useWorkout(running => running)
   const reading = useTimerReading(workout.timer)
   const [showsCues, setShowsCues] = useState(false)
@@ -48,14 +49,15 @@ export function IntervalView({ onMinimise }: { onMinimise: () => void }): ReactE
   if (!reading || !scene)
     return null
   const { secondsLeft, phase } = reading
-  const { inner, method } = scene.place
+  const { inner, outer, method } = scene.place
+  const heading = room === 'tight' && outer ? formatCounter(outer) : scene.heading
   return (
     <>
       <Stage tone={TONES[scene.mood]}>
         <Row gap="xs">
           <IconButton variant="secondary" icon="chevron-down" label="Show the workout" onPress={onMinimise} />
           <Stack gap="none" grow style={{ marginLeft: 6 }}>
-            <Text role="heading" weight="bold" numberOfLines={1} maxScale={1}>{scene.heading}</Text>
+            <Text role="heading" weight="bold" numberOfLines={1} maxScale={1}>{heading}</Text>
             <Text tabular maxScale={1}>{`${formatClock(Math.ceil(reading.totalLeftMs / 1000))} left`}</Text>
           </Stack>
           <MethodGuideButton method={method} />

@@ -37,7 +37,7 @@ export function QuickExercises({ quick, onChange }: QuickExercisesProps): ReactE
           <ListRow
             key={id}
             leading={<ExerciseThumb exercise={library?.get(id)} />}
-            label={library ? exerciseName(library, id) : ''}
+            label={library ? exerciseName(library, id) : 'Loading…'}
             hint={library?.get(id)?.intervalSafe === false ? 'Risky at speed: go light and keep your form' : undefined}
           />
         ))}

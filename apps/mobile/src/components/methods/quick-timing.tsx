@@ -1,5 +1,6 @@
 import { COOL_DOWN_SEC, HIIT_PRESETS, TABATA } from '@workout-plan/core/methods/presets'
 import { quickFieldLabel, warmUpSecOf } from '@workout-plan/core/methods/quick-start'
+import { countOf } from '@workout-plan/core/model/labels'
 import { formatDuration } from '@workout-plan/core/units/duration'
 
 import { Card } from '@/components/ui/card'
@@ -11,26 +12,29 @@ import { SectionTitle } from '@/components/ui/section-title'
 import { SPACE } from '@/config/tokens'
 
 import type { QuickForm } from '@/hooks/use-quick-start'
-import type { QuickField } from '@workout-plan/core/methods/quick-start'
+import type { IntervalMethod } from '@workout-plan/core/methods/presets'
+import type { QuickField, QuickStart } from '@workout-plan/core/methods/quick-start'
 import type { ReactElement } from 'react'
 
 const FIELDS: readonly QuickField[] = ['workSec', 'restSec', 'rounds', 'blocks', 'blockRestSec']
-const TABATA_PRESETS = [{ ...TABATA, name: '20/10 × 8' }]
+const PRESETS: Record<IntervalMethod, { name: string, values: Partial<Pick<QuickStart, QuickField>> }[]> = {
+  tabata: [1, 2, 4].map(blocks => ({ name: countOf(blocks, 'block'), values: { ...TABATA, blocks } })),
+  hiit: HIIT_PRESETS.map(({ name, workSec, restSec, rounds }) => ({ name, values: { workSec, restSec, rounds } })),
+}
 
 export function QuickTiming({ form }: { form: QuickForm }): ReactElement {
   const { quick, change } = form
-  const presets = quick.method === 'hiit' ? HIIT_PRESETS : TABATA_PRESETS
   return (
     <>
       <SectionTitle title="Timing" />
       <Row role="radiogroup" aria-label="Presets" wrap style={{ rowGap: 0 }}>
-        {presets.map(({ name, workSec, restSec, rounds }) => (
+        {PRESETS[quick.method].map(({ name, values }) => (
           <Chip
             key={name}
             role="radio"
             label={name}
-            selected={workSec === quick.workSec && restSec === quick.restSec && rounds === quick.rounds}
-            onPress={() => change({ workSec, restSec, rounds })}
+            selected={FIELDS.every(field => (values[field] ?? quick[field]) === quick[field])}
+            onPress={() => change(values)}
           />
         ))}
       </Row>

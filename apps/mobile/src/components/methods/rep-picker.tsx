@@ -43,7 +43,7 @@ export function RepPicker({ round, place, onMore }: RepPickerProps): ReactElemen
   const counts = Array.from({ length: CHOICES }, (_, offset) => lowest + offset)
   if (reps !== undefined && !counts.includes(reps) && reps !== middle)
     setMiddle(reps)
-  const facts = [lastReps !== undefined && `last time ${lastReps}`, loadKg && formatWeight(loadKg, unit)]
+  const caption = ['Reps just now', lastReps !== undefined && `last time ${lastReps}`, loadKg && formatWeight(loadKg, unit)]
 
   function choose(count: number): void {
     dispatchWorkout({ type: 'enter', ref: refOf(round), values: { reps: count === reps ? null : count } })
@@ -54,7 +54,7 @@ export function RepPicker({ round, place, onMore }: RepPickerProps): ReactElemen
 
   return (
     <Stack gap="xs">
-      <Text weight="medium" maxScale={1} numberOfLines={1}>{['Your reps', ...facts].filter(Boolean).join(' · ')}</Text>
+      <Text weight="medium" maxScale={1} numberOfLines={1}>{caption.filter(Boolean).join(' · ')}</Text>
       <Row gap="xs">
         {counts.map(count => (
           <Tappable

@@ -8,6 +8,7 @@ import { Row, Stack } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { useLibrary } from '@/hooks/queries/use-library'
 import { useTheme } from '@/hooks/use-theme'
+import { dispatchWorkout } from '@/stores/workout-store'
 
 import type { PlanItem } from '@workout-plan/core/plan/schema'
 import type { ReactElement } from 'react'
@@ -27,6 +28,13 @@ export function TierGuide({ item, onCounted }: TierGuideProps): ReactElement | n
   const { tier, reps } = item
   if (!tier || reps === undefined)
     return null
+
+  function pace(): void {
+    // The set begins, so a rest that is still counting would only talk over the pacer.
+    dispatchWorkout({ type: 'stopTimer' })
+    setPacing(true)
+  }
+
   return (
     <Row gap="md" wrap={largeText}>
       <Stack gap="none" grow style={largeText && { flexBasis: '100%' }}>
@@ -39,7 +47,7 @@ export function TierGuide({ item, onCounted }: TierGuideProps): ReactElement | n
         icon="pulse"
         label="Pace"
         aria-label={`Pace a set of ${exercise?.name ?? 'this exercise'}`}
-        onPress={() => setPacing(true)}
+        onPress={pace}
       />
       {pacing && (
         <TempoPacer
