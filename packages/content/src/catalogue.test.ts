@@ -1,4 +1,5 @@
 import { reviewCataloguePlan } from '@workout-plan/core/coaching/catalogue-review'
+import { adviseOnPlan } from '@workout-plan/core/coaching/review'
 import { buildLibrary } from '@workout-plan/core/exercise/library'
 import { GOALS, LEVELS, METHODS } from '@workout-plan/core/model/vocabulary'
 import { describe, expect, it } from 'vitest'
@@ -55,6 +56,10 @@ describe('every plan', () => {
   it('passes every coaching rule', () => {
     const findings = plans.flatMap(plan => reviewCataloguePlan(plan, library).map(one => `${plan.id}: ${one.message}`))
     expect(findings).toEqual([])
+  })
+
+  it('draws no advice when it is copied into the editor', () => {
+    expect(plans.filter(plan => adviseOnPlan(plan.sessions, plan, library).length > 0).map(plan => plan.id)).toEqual([])
   })
 
   it('has an id, a title and sentences of its own', () => {

@@ -1,12 +1,10 @@
-import { METHODS } from '../model/vocabulary'
 import { reviewLevel, reviewPrescription } from './exercise-rules'
 import { reviewMethods } from './method-rules'
 import { reviewSession } from './session-rules'
-import { readDay } from './training-day'
+import { commonestMethod, readDay } from './training-day'
 import { reviewWeek } from './week-rules'
 
 import type { ExerciseLibrary } from '../exercise/library'
-import type { Method } from '../model/vocabulary'
 import type { PlanSession } from '../plan/schema'
 import type { Finding } from './finding'
 import type { Trainee, TrainingDay } from './training-day'
@@ -27,12 +25,6 @@ export function reviewTraining(week: Week, library: ExerciseLibrary): Finding[] 
   ]
 }
 
-/** An own plan's method is only a default, so it is judged by what its sessions hold. */
-function commonestMethod(days: readonly TrainingDay[]): Method {
-  const daysOf = (method: Method): number => days.filter(day => day.method === method).length
-  return METHODS.reduce((best, method) => daysOf(method) > daysOf(best) ? method : best)
-}
-
 /**
  * Advice on an own plan or a draft of one, for the goal and level in the profile. The sessions count as one week.
  * A session without main work is passed over, and so are the suggested days that a copy inherits.
@@ -43,6 +35,7 @@ export function adviseOnPlan(sessions: readonly PlanSession[], trainee: Trainee,
     .filter(day => day.moves.length > 0)
   if (days.length === 0)
     return []
+  // An own plan's method is only a default, so the plan is judged by what its sessions hold.
   const week = { goal: trainee.goal, level: trainee.level, days, method: commonestMethod(days) }
   return [...reviewTraining(week, library), ...reviewEachDay(days, reviewMethods)]
 }

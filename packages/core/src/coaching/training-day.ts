@@ -84,3 +84,10 @@ export function readDay(session: PlanSession, library: ExerciseLibrary): Trainin
 export function minutesOf({ seconds }: TrainingDay): number {
   return Math.ceil((seconds.warmup + seconds.main + seconds.cooldown) / 60)
 }
+
+/** The method of most days; of two that tie, the one that comes first. */
+export function commonestMethod(days: readonly { method?: Method }[]): Method {
+  const methods = days.flatMap(day => day.method ?? [])
+  const count = (method: Method): number => methods.filter(other => other === method).length
+  return methods.reduce((best, method) => count(method) > count(best) ? method : best, methods[0] ?? 'classic')
+}

@@ -153,10 +153,10 @@ export const BUILD_MUSCLE_ADVANCED: Blueprint[] = [
     title: 'Posterior Chain',
     kit: 'gym',
     weeks: 10,
-    week: 'lower-hinge upper-pull - lower-glutes upper-press - -',
+    week: 'lower-hinge upper-pull - lower-hips upper-basics - -',
     progression: 'heavier',
-    description: `Deadlifts open the week and hip thrusts reopen it, with pull-ups and rows close behind. For building
-      everything that you cannot see in the mirror.`,
+    description: `Deadlifts open the week with hip thrusts close behind, and both upper days are rich in rows and pulls.
+      For building everything that you cannot see in the mirror.`,
   },
   {
     id: 'opposing-forces',
@@ -173,8 +173,8 @@ export const BUILD_MUSCLE_ADVANCED: Blueprint[] = [
     title: 'Quad Project',
     kit: 'gym',
     weeks: 8,
-    week: 'lower-quads upper-press - legs upper-pull - -',
-    favour: ['hack-squat', 'front-squat', 'machine-chest-press', 'machine-row', 'chin-up', 'machine-shoulder-press'],
+    week: 'lower-quads upper-basics - legs upper-basics - -',
+    favour: ['hack-squat', 'front-squat', 'machine-chest-press', 'machine-row', 'chin-up'],
     description: `Both leg days are built round front squats and hack squats. The upper body is kept ticking over while
       your thighs get the best of your recovery.`,
   },
@@ -212,9 +212,10 @@ export const BUILD_MUSCLE_ADVANCED: Blueprint[] = [
     title: 'Legs Three Times',
     kit: 'gym-no-barbell',
     weeks: 8,
-    week: 'lower-quads upper-press lower-glutes upper-pull lower-squat - -',
-    description: `When legs lag, train them more often. Quads, glutes and a mixed day take Monday, Wednesday and Friday,
-      and the upper body fits in between.`,
+    week: 'lower-quads upper-basics lower-glutes upper-basics lower-quads - -',
+    progression: 'density',
+    description: `When legs lag, train them more often. Quads take Monday and Friday, glutes take Wednesday, and the
+      upper body fits in between.`,
   },
   {
     id: 'push-pull-legs',

@@ -132,7 +132,7 @@ export const BUILD_MUSCLE_BEGINNER: Blueprint[] = [
     title: 'A Bigger Back',
     kit: 'gym-no-barbell',
     weeks: 8,
-    week: 'full-back - full-press - full-hinge - -',
+    week: 'top-squat - top-hinge - top-arms - -',
     progression: 'add-weight',
     description: `Most new lifters train what the mirror shows. Here rows and pulldowns come early and often, so the
       back of you fills out at the same pace as the front.`,
@@ -193,7 +193,7 @@ export const BUILD_MUSCLE_BEGINNER: Blueprint[] = [
     title: 'Legs to Stand On',
     kit: 'gym',
     weeks: 10,
-    week: 'lower-quads upper-press - lower-glutes upper-pull - -',
+    week: 'lower-squat upper-short - lower-hinge upper-short - -',
     progression: 'add-weight',
     description: `Leg days come first in each half of the week, before tiredness can talk you out of them. Squats and
       the leg press build the thighs, hip thrusts the glutes.`,

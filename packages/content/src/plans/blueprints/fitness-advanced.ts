@@ -7,6 +7,7 @@ export const FITNESS_ADVANCED: Blueprint[] = [
     kit: 'gym',
     weeks: 6,
     week: 'full-deadlift+hiit - - - - - -',
+    favour: ['pull-up'],
     description: `Deadlift, press, pull, then ten hard rounds on the rower. Keep your numbers from week to week and you
       will know that nothing is slipping.`,
   },

@@ -112,7 +112,7 @@ export const FITNESS_INTERMEDIATE: Blueprint[] = [
     title: 'Pull Your Weight',
     kit: 'bars',
     weeks: 8,
-    week: 'full-hinge - full-press+tabata - full-core - -',
+    week: 'top-arms - top-hinge+tabata - top-squat - -',
     description: `Being able to haul yourself up is a fine test of fitness. Pull-ups, chin-ups and dips come round every
       week, with a Tabata to keep you honest.`,
   },
@@ -150,7 +150,7 @@ export const FITNESS_INTERMEDIATE: Blueprint[] = [
     title: 'Ski Legs',
     kit: 'gym',
     weeks: 6,
-    week: 'lower-quads upper-pull - hiit-legs - full-carry -',
+    week: 'lower-quads upper-short - hiit-legs - full-carry -',
     favour: ['skater-hop'],
     description: `Six weeks before the slopes, get your thighs used to burning. Squats and leg presses build them,
       skater hops teach them to absorb a turn, and carries steady your trunk.`,
@@ -244,7 +244,7 @@ export const FITNESS_INTERMEDIATE: Blueprint[] = [
     title: 'Complete Week',
     kit: 'gym',
     weeks: 8,
-    week: 'pairs-press pairs-quads easy hiit-minutes pairs-hinge hike mobility',
+    week: 'pairs-press pairs-quads easy hiit-minutes pairs-squat hike mobility',
     description: `Supersets, one hard ride, easy cardio, a long walk and a stretch. Nothing is left out, so it needs a
       diary with room in it.`,
   },

@@ -138,12 +138,11 @@ export const TONE_ADVANCED: Blueprint[] = [
     id: 'glute-specialist',
     title: 'Glute Specialist',
     kit: 'gym',
-    weeks: 12,
-    week: 'lower-glutes upper-pull - lower-hinge upper-press - -',
+    weeks: 8,
+    week: 'glutes-thrust upper-short - glutes-squat upper-short - -',
     favour: ['hip-thrust', 'bulgarian-split-squat'],
-    progression: 'volume',
-    description: `Hip thrusts twice a week for three months, with split squats and Romanian deadlifts behind them. The
-      upper days keep your back and shoulders in proportion.`,
+    description: `Hip thrusts twice a week for two months, with split squats and Romanian deadlifts behind them. Two
+      short upper days keep your back and shoulders in proportion.`,
   },
   {
     id: 'slow-tier-season',

@@ -92,7 +92,7 @@ export const TONE_BEGINNER: Blueprint[] = [
     title: 'Stand Taller',
     kit: 'gym-no-barbell',
     weeks: 8,
-    week: 'full-back - full-core - full-squat - -',
+    week: 'top-hinge - top-squat - full-back - -',
     description: `Rows, rear-shoulder work and planks strengthen the muscles that hold you upright. They will not change
       your skeleton, but sitting straight gets less tiring.`,
   },
@@ -101,7 +101,7 @@ export const TONE_BEGINNER: Blueprint[] = [
     title: 'First Glutes',
     kit: 'dumbbells',
     weeks: 8,
-    week: 'pairs-glutes - pairs-squat - pairs-lunge - -',
+    week: 'pairs-glutes - pairs-squat - pairs-glutes - -',
     description: `Bridges, lunges and Romanian deadlifts, learnt with a dumbbell on the living-room floor. Each is
       paired with something for the upper body, so nothing is left behind.`,
   },

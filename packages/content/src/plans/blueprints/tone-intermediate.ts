@@ -91,7 +91,7 @@ export const TONE_INTERMEDIATE: Blueprint[] = [
     title: 'Strong Centre',
     kit: 'gym-no-barbell',
     weeks: 8,
-    week: 'full-core - full-carry - full-glutes - -',
+    week: 'full-core - full-carry - full-core - -',
     description: `The trunk gets trained in every way that it works: bending, twisting, bracing and carrying. Whether it
       shows depends on body fat, but the strength is yours either way.`,
   },
@@ -99,11 +99,10 @@ export const TONE_INTERMEDIATE: Blueprint[] = [
     id: 'the-hourglass',
     title: 'The Hourglass',
     kit: 'gym',
-    weeks: 10,
-    week: 'full-glutes - full-press - full-hinge - -',
-    favour: ['lat-pulldown', 'hip-thrust'],
-    description: `A waist looks smaller when what is above and below it grows. Hip thrusts, pulldowns and shoulder work
-      take care of that over ten weeks.`,
+    weeks: 8,
+    week: 'full-glutes - full-back - full-glutes - -',
+    description: `A waist looks smaller when what is above and below it grows. Hip thrusts, rows and pulldowns take care
+      of that over eight weeks.`,
   },
   {
     id: 'bell-curve',
@@ -128,10 +127,10 @@ export const TONE_INTERMEDIATE: Blueprint[] = [
     title: 'Glutes Lead the Way',
     kit: 'gym',
     weeks: 8,
-    week: 'lower-glutes upper-press - lower-quads upper-pull - -',
+    week: 'glutes-squat upper-short - glutes-thrust upper-short - -',
     free: true,
-    description: `The week opens with hip thrusts while you are freshest. A second leg day looks after the thighs, and
-      two upper days shape the back and shoulders that balance them.`,
+    description: `Both leg days open with hip thrusts, while you are freshest, and go on to work the glutes from other
+      angles. Two short upper days shape the back and shoulders that balance them.`,
   },
   {
     id: 'cable-and-curve',
@@ -165,7 +164,7 @@ export const TONE_INTERMEDIATE: Blueprint[] = [
     title: 'Bodyweight Lines',
     kit: 'bars',
     weeks: 8,
-    week: 'full-hinge - full-press - full-core mobility -',
+    week: 'top-squat - top-hinge - top-arms mobility -',
     description: `Pull-ups and dips build the back and shoulders of a climber. The reps are low because you are the
       weight, and Saturday keeps you supple.`,
   },
@@ -182,10 +181,10 @@ export const TONE_INTERMEDIATE: Blueprint[] = [
     id: 'lower-body-priority',
     title: 'Lower-Body Priority',
     kit: 'gym',
-    weeks: 10,
-    week: 'lower-glutes upper-pull lower-quads upper-press lower-hinge - -',
-    description: `Three leg days, each with its own job, and two for the upper body to let them rest. Hip thrusts come
-      on the first and the last.`,
+    weeks: 8,
+    week: 'glutes-thrust upper-short lower-quads upper-short lower-hinge - -',
+    description: `Three leg days, each with its own job, and two short ones for the upper body to let them rest. Hip
+      thrusts come on the first and the last.`,
   },
   {
     id: 'five-short-tiers',

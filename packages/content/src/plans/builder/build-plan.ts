@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto'
 
+import { commonestMethod } from '@workout-plan/core/coaching/training-day'
 import { isIntervalMethod } from '@workout-plan/core/methods/presets'
 
 import { KITS } from '../parts/kits'
@@ -7,7 +8,7 @@ import { balanceWeek } from './balance'
 import { coolDown, warmUp, withRampNote } from './bookends'
 import { phasesOf, stagesOf } from './phases'
 import { createPicker } from './picker'
-import { draftWeek, methodOf, readWeek } from './week'
+import { draftWeek, readWeek } from './week'
 
 import type { PlacedBlueprint } from '../blueprint'
 import type { DraftItem, DraftSession, PlanContext } from './draft'
@@ -49,7 +50,7 @@ function finishSession(planId: string, draft: DraftSession, order: number, conte
 function fill(blueprint: PlacedBlueprint, library: ExerciseLibrary): UnversionedPlan {
   const { id, title, goal, level, weeks } = blueprint
   const days = readWeek(blueprint.week)
-  const method = methodOf(days)
+  const method = commonestMethod(days.map(day => day.main))
   const picker = createPicker(blueprint, library)
   const context = { goal, level, picker, gear: KITS[blueprint.kit], stages: stagesOf(blueprint, method) }
   const drafts = balanceWeek(draftWeek(days, context), method, context)

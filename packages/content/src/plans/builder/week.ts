@@ -8,7 +8,6 @@ import { timedBlocks } from './timed'
 import type { LiftingSession } from '../parts/lifting-sessions'
 import type { TimedSession } from '../parts/timed-sessions'
 import type { DraftBlock, DraftSession, PlanContext } from './draft'
-import type { Method } from '@workout-plan/core/model/vocabulary'
 
 export interface PlannedDay {
   day: number
@@ -38,13 +37,6 @@ export function readWeek(week: string): PlannedDay[] {
     const planned = { day, main: lookUp(SESSIONS, main, 'session') }
     return [finisher ? { ...planned, finisher: lookUp(FINISHERS, finisher, 'finisher') } : planned]
   })
-}
-
-/** The method of most days; of two that tie, the one that comes first in the week. */
-export function methodOf(days: readonly PlannedDay[]): Method {
-  const methods = days.flatMap(({ main }) => main.method ?? [])
-  const count = (method: Method): number => methods.filter(other => other === method).length
-  return methods.reduce((best, method) => count(method) > count(best) ? method : best, methods[0] ?? 'classic')
 }
 
 /** A name follows the kit: it says which cardio, and it promises no squat where a leg press stands in. */

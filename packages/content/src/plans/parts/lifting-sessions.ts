@@ -54,7 +54,6 @@ const FULL_BODY = {
   'full-carry': straight('Lift and carry', 'squat', 'pulldown', 'hinge', 'press', 'row', 'carry'),
   'brief-squat': brief(straight('Squat, press, row', 'squat', 'press', 'row', 'lateral', 'plank')),
   'brief-hinge': brief(straight('Hinge, pull, press', 'hinge', 'pulldown', 'incline', 'leg-press', 'abs')),
-  'brief-overhead': brief(straight('Legs, shoulders, back', 'leg-press', 'overhead', 'row', 'leg-curl', 'abs')),
 }
 
 const SPLITS = {
@@ -73,6 +72,17 @@ const SPLITS = {
   'legs': straight('Legs', 'squat', 'hinge', 'leg-press', 'leg-curl', 'calves', 'abs'),
   'chest-back': straight('Chest and back', 'press', 'row', 'incline', 'pulldown', 'fly', 'pullover'),
   'delts-arms': straight('Shoulders and arms', 'overhead', 'lateral', 'rear-delt', 'biceps', 'triceps', 'biceps'),
+}
+
+/** For plans that lean one way: more for the chosen muscles, and just enough for the others. */
+const EMPHASES = {
+  'glutes-thrust': straight('Glutes: thrust', 'bridge', 'lunge', 'hinge', 'abduction', 'abs'),
+  'glutes-squat': straight('Glutes: squat', 'bridge', 'squat', 'kickback', 'abduction', 'plank'),
+  'upper-short': straight('Upper body', 'press', 'row', 'overhead', 'pulldown'),
+  'upper-basics': straight('Chest, back and shoulders', 'press', 'row', 'incline', 'pulldown', 'lateral'),
+  'top-squat': straight('Upper body and squat', 'pulldown', 'press', 'squat', 'row', 'lateral', 'biceps', 'abs'),
+  'top-arms': straight('Upper body and arms', 'row', 'press', 'leg-press', 'lateral', 'biceps', 'triceps', 'abs'),
+  'top-hinge': straight('Upper body and hinge', 'row', 'incline', 'hinge', 'overhead', 'rear-delt', 'plank'),
 }
 
 const ARMS: Pair = ['biceps', 'triceps']
@@ -111,4 +121,10 @@ const HATFIELD = {
   'tiers-once': tiered('Quads, chest and back', ['quads', 'chest', 'back'], 'hinge', 'plank'),
 }
 
-export const LIFTING_SESSIONS: Record<string, LiftingSession> = { ...FULL_BODY, ...SPLITS, ...SUPERSETS, ...HATFIELD }
+export const LIFTING_SESSIONS: Record<string, LiftingSession> = {
+  ...FULL_BODY,
+  ...SPLITS,
+  ...EMPHASES,
+  ...SUPERSETS,
+  ...HATFIELD,
+}
