@@ -10,9 +10,9 @@ import { Badge } from '@/components/ui/badge'
 import { Card } from '@/components/ui/card'
 import { Divider, Row } from '@/components/ui/layout'
 import { ListRow } from '@/components/ui/list-row'
+import { RowCard } from '@/components/ui/row-card'
 import { SectionTitle } from '@/components/ui/section-title'
 import { Text } from '@/components/ui/text'
-import { SPACE } from '@/config/tokens'
 
 import type { Seeker } from '@workout-plan/core/finder/filters'
 import type { PlanSummary } from '@workout-plan/core/finder/summary'
@@ -44,14 +44,14 @@ export function PlanOverview({ plan, seeker }: SummaryProps): ReactElement {
         <Divider />
         <Verdict reasons={reasonsFor(plan, {}, seeker)} caveats={compromisesOf(plan, {}, seeker)} />
       </Card>
-      <Card style={{ paddingVertical: SPACE.xs }}>
+      <RowCard>
         <ListRow
           icon="book-outline"
           label={`Method: ${METHOD_LABELS[plan.method]}`}
           hint={METHOD_GUIDES[plan.method].tagline}
           onPress={() => navigation.navigate('MethodGuide', { method: plan.method })}
         />
-      </Card>
+      </RowCard>
     </>
   )
 }

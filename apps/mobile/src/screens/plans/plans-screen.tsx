@@ -8,13 +8,12 @@ import { FindPlanCard } from '@/components/home/find-plan-card'
 import { RecentWorkouts } from '@/components/home/recent-workouts'
 import { WeekStrip } from '@/components/home/week-strip'
 import { MethodShelf } from '@/components/methods/method-shelf'
-import { Card } from '@/components/ui/card'
 import { deferred } from '@/components/ui/deferred'
 import { Divider } from '@/components/ui/layout'
 import { ListRow } from '@/components/ui/list-row'
+import { RowCard } from '@/components/ui/row-card'
 import { Screen } from '@/components/ui/screen'
 import { Skeleton } from '@/components/ui/skeleton'
-import { SPACE } from '@/config/tokens'
 import { useActivePlan } from '@/hooks/queries/use-active-plan'
 import { usePlanRecord } from '@/hooks/queries/use-training-record'
 import { useStartWorkout } from '@/hooks/use-start-workout'
@@ -39,11 +38,11 @@ function OtherWays({ withFinder }: { withFinder: boolean }): ReactElement {
   const navigation = useNavigation()
   const start = useStartWorkout()
   return (
-    <Card style={{ gap: 0, paddingVertical: SPACE.xs }}>
+    <RowCard>
       {withFinder && <ListRow icon="search" label="Find another plan" onPress={() => navigation.navigate('Finder')} />}
       {withFinder && <Divider />}
       <ListRow icon="add" label="Empty workout" onPress={() => start({ session: EMPTY_SESSION })} />
-    </Card>
+    </RowCard>
   )
 }
 
