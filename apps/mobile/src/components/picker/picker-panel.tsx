@@ -1,5 +1,6 @@
 import { countOf } from '@workout-plan/core/model/labels'
 import { useState } from 'react'
+import useLatestCallback from 'use-latest-callback'
 
 import { Button, IconButton } from '@/components/ui/button'
 import { deferred } from '@/components/ui/deferred'
@@ -35,18 +36,19 @@ export function PickerPanel(props: PickerProps): ReactElement {
   const [previewed, setPreviewed] = useState<Exercise>()
   const [form, setForm] = useState<Partial<OwnExercise>>()
 
-  function toggle(exercise: Exercise): void {
+  // One function throughout, so that a tap renders the rows that it changes and no others.
+  const toggle = useLatestCallback((exercise: Exercise): void => {
     setPreviewed(undefined)
     choice.toggle(exercise)
     readyForNext()
-  }
+  })
 
-  function open(exercise: Exercise): void {
+  const open = useLatestCallback((exercise: Exercise): void => {
     const mine = own?.find(candidate => candidate.id === exercise.id)
     stopTyping()
     setForm(mine)
     setPreviewed(mine ? undefined : exercise)
-  }
+  })
 
   function create(): void {
     stopTyping()

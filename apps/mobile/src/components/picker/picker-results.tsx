@@ -25,6 +25,8 @@ import type { ReactElement } from 'react'
 type Line = string | Exercise
 
 const MOST_SUGGESTED = 6
+/** Every row that is drawn changes with a keystroke, seen or not. */
+const ROWS_AHEAD_PX = 80
 const NO_ANCHORING = { disabled: true }
 
 const styles = StyleSheet.create({
@@ -101,6 +103,7 @@ export function PickerResults(props: PickerResultsProps): ReactElement {
       ListEmptyComponent={(
         <View style={styles.padded}><EmptyState icon="search" title="No exercises match" {...nothingFound} /></View>
       )}
+      drawDistance={ROWS_AHEAD_PX}
       contentContainerStyle={styles.list}
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="always"

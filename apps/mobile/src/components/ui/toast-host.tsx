@@ -15,7 +15,14 @@ import type { ReactElement } from 'react'
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message'
 
 const styles = StyleSheet.create({
-  toast: { maxWidth: '90%', paddingVertical: SPACE.md, paddingHorizontal: SPACE.lg, borderRadius: RADIUS.xl },
+  toast: {
+    maxWidth: '90%',
+    paddingVertical: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.xl,
+    // It lies over the buttons of a screen's bar, and must not swallow a tap on them.
+    pointerEvents: 'none',
+  },
 })
 
 function Message({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {

@@ -1,6 +1,5 @@
 import { duplicateSession, moveSession, removeSession } from '@workout-plan/core/editor/sessions'
 
-import { showMessage } from '@/lib/toast'
 import { showMenu } from '@/stores/action-menu'
 
 import { sessionName } from '../session-name'
@@ -14,17 +13,12 @@ export async function showSessionMenu({ editor, context }: Workbench): Promise<v
   if (!session)
     return
   const { id } = session
-  const name = sessionName(session)
   const move = (by: number) => () => editor.edit(draft => moveSession(draft, id, index + by))
   const duplicate = (): void => editor.edit(draft => duplicateSession(draft, id, context.newId))
   const reorder = (): void => editor.setState({ arranging: { what: 'sessions' } })
+  const remove = (): void => editor.edit(draft => removeSession(draft, id))
 
-  function remove(): void {
-    editor.edit(draft => removeSession(draft, id))
-    showMessage(`${name} deleted. Undo brings it back.`)
-  }
-
-  await showMenu(name, [
+  await showMenu(sessionName(session), [
     session.items.length > 0
     && { label: 'Shorten', icon: 'hourglass-outline', run: () => editor.open({ kind: 'shorten' }) },
     { label: 'Name, day and kind', icon: 'calendar-outline', run: () => editor.open({ kind: 'session' }) },
