@@ -105,6 +105,11 @@ describe('ranking', () => {
     expect([best(catalogue, SEEKER), best(catalogue, FREE)]).toEqual(['a', 'b'])
   })
 
+  it('prefers, during the trial, an equal plan that will not lock halfway through', () => {
+    const catalogue = [sampleSummary('a', { isFree: false }), sampleSummary('b')]
+    expect(best(catalogue, { ...SEEKER, tier: 'trial' })).toBe('b')
+  })
+
   it('still follows the user\'s answers with every filter off', () => {
     const catalogue = [sampleSummary('a', { goal: 'tone' }), sampleSummary('b', { daysPerWeek: 4 }), sampleSummary('c')]
     expect(ids(findPlans({ catalogue, seeker: SEEKER, filters: { goal: undefined } }).matches)).toEqual(['c', 'b', 'a'])

@@ -7,11 +7,11 @@ export type Focus = typeof FOCUS_AREAS[number]
 
 /** An area is a focus once it takes this share of the work, well above what a whole-body plan gives it. */
 const EMPHASES: { focus: Focus, muscles: Muscle[], share: number }[] = [
-  { focus: 'upper', muscles: ['chest', 'back', 'shoulders', 'biceps', 'triceps'], share: 0.66 },
-  { focus: 'arms', muscles: ['biceps', 'triceps'], share: 0.18 },
-  { focus: 'legs', muscles: ['quads', 'hamstrings', 'glutes', 'calves'], share: 0.48 },
-  { focus: 'glutes', muscles: ['glutes'], share: 0.2 },
-  { focus: 'core', muscles: ['core'], share: 0.22 },
+  { focus: 'upper', muscles: ['chest', 'back', 'shoulders', 'biceps', 'triceps'], share: 0.63 },
+  { focus: 'arms', muscles: ['biceps', 'triceps'], share: 0.19 },
+  { focus: 'legs', muscles: ['quads', 'hamstrings', 'glutes', 'calves'], share: 0.44 },
+  { focus: 'glutes', muscles: ['glutes'], share: 0.18 },
+  { focus: 'core', muscles: ['core'], share: 0.25 },
 ]
 
 export function focusOf(sessions: readonly PlanSession[], library: ExerciseLibrary): Focus[] {

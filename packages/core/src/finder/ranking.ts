@@ -1,7 +1,6 @@
 import { isAllowed } from '../entitlement/access'
 import { distance } from './differences'
 import { activeKeys, openingFilters } from './filters'
-import { needsGym } from './wording'
 
 import type { Goal, Method } from '../model/vocabulary'
 import type { PlanFilters, Seeker } from './filters'
@@ -15,6 +14,9 @@ const METHOD_FIT: Record<Goal, Record<Method, number>> = {
   fitness: { classic: 1, circuit: 1, supersets: 0.8, hiit: 0.8, tabata: 0.6, hatfield: 0.3 },
 }
 
+/** A plan that uses more of the equipment at hand has more ways to load each muscle, up to about this many pieces. */
+const FULL_GYM_PIECES = 7
+
 export function isLocked(plan: { isFree: boolean }, seeker: Pick<Seeker, 'tier'>): boolean {
   return !isAllowed(seeker.tier, { to: 'useExpertPlan', plan })
 }
@@ -26,11 +28,12 @@ export function wishesOf(filters: PlanFilters, seeker: Seeker): PlanFilters {
 }
 
 /** Decides between plans that fit equally well. It stays under the smallest gap's cost, so that fit comes first. */
-function merit(plan: PlanSummary): number {
+function merit(plan: PlanSummary, { tier }: Seeker): number {
   return 1.4 * METHOD_FIT[plan.goal][plan.method]
     + (plan.timesEachMuscle >= 2 ? 0.4 : 0)
     + (plan.focus.includes('balanced') ? 0.3 : 0)
-    + (needsGym(plan.gear) ? 0.7 : 0)
+    + 0.1 * Math.min(plan.gear.length, FULL_GYM_PIECES)
+    + (tier === 'trial' && plan.isFree ? 0.25 : 0)
     + (plan.level === 'beginner' && plan.longestMinutes <= 50 ? 0.1 : 0)
 }
 
@@ -38,7 +41,11 @@ function merit(plan: PlanSummary): number {
 export function rankPlans(plans: readonly PlanSummary[], filters: PlanFilters, seeker: Seeker): PlanSummary[] {
   const wishes = wishesOf(filters, seeker)
   return plans
-    .map(plan => ({ plan, locked: Number(isLocked(plan, seeker)), cost: distance(plan, wishes, seeker) - merit(plan) }))
+    .map(plan => ({
+      plan,
+      locked: Number(isLocked(plan, seeker)),
+      cost: distance(plan, wishes, seeker) - merit(plan, seeker),
+    }))
     .sort((a, b) => a.locked - b.locked || a.cost - b.cost || (a.plan.id < b.plan.id ? -1 : 1))
     .map(({ plan }) => plan)
 }

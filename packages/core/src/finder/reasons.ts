@@ -46,6 +46,7 @@ export function reasonsFor(plan: PlanSummary, filters: PlanFilters, seeker: Seek
     suitsGear(plan, seeker),
     emphases.length > 0 ? `Extra work for ${listOf(emphases)}` : undefined,
     plan.lowImpact && caresForImpact ? 'Low impact: no jumping' : undefined,
+    plan.isFree && seeker.tier === 'trial' ? 'Stays free after your trial' : undefined,
   ].filter(reason => reason !== undefined)
 }
 
