@@ -7,7 +7,7 @@ import { clearTokens, readTokens, saveTokens } from '@/lib/tokens'
 
 import { currentBilling, entitlementStore, recordCheck } from './entitlement-store'
 import { pendingDeletionStore } from './pending-deletion-store'
-import { adoptProfile, sendUnsentProfile } from './profile-store'
+import { adoptProfile, profileStore, sendUnsentProfile } from './profile-store'
 import { forCurrentAccount, signedInStore } from './signed-in-store'
 
 import type { AuthorisationCode } from '@/api/auth'
@@ -43,11 +43,14 @@ export async function signOut(): Promise<void> {
 /** Renews the profile, the tier and the trusted time. */
 export async function checkSession(): Promise<void> {
   await forCurrentAccount(sendUnsentProfile())
+  const { profile } = profileStore.getState()
   const session = await forCurrentAccount(fetchSession())
   const purchase = await forCurrentAccount(currentBilling().getEntitlement())
   const { trialEndsAt, lastCheckedAt } = session.entitlement
   recordCheck({ trialEndsAt, lastCheckedAt, purchase })
-  adoptProfile(session.profile)
+  // A change made while the reply was under way is newer than the reply.
+  if (profileStore.getState().profile === profile)
+    adoptProfile(session.profile)
 }
 
 export function resumeSession(): void {
