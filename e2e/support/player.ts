@@ -1,6 +1,13 @@
 import { expect } from '@playwright/test'
 
+import { goOffline } from './app'
+import { samplePlan, withActive } from './samples'
+import { seed } from './seed'
+
+import type { Account } from './account'
+import type { ItemSketch } from './samples'
 import type { Page } from '@playwright/test'
+import type { WorkoutLog } from '@workout-plan/core/workout/log-schema'
 
 /** A set is named like "Bench press set 2". */
 export const tickOf = (page: Page, set: string) => page.getByRole('checkbox', { name: set, exact: true })
@@ -15,6 +22,14 @@ export function button(page: Page, name: string | RegExp) {
 export async function startNextSession(page: Page) {
   await page.getByTestId('active-plan').getByRole('button', { name: /^Start / }).click()
   await expect(button(page, 'Finish')).toBeVisible()
+}
+
+/** Launches the app without a network and starts "Today", the one session of an active own plan. */
+export async function startOffline(page: Page, user: Account, items: ItemSketch[], logs: WorkoutLog[] = []) {
+  await seed(page, user, { ...withActive(samplePlan({ Today: items })), logs })
+  await goOffline(page)
+  await page.reload()
+  await startNextSession(page)
 }
 
 export async function logSet(page: Page, set: string, typed: { weight?: string, reps?: string } = {}) {

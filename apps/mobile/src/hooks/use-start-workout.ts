@@ -51,6 +51,8 @@ export function useStartWorkout(): (start: WorkoutStart) => void {
   const brief = useBriefings()
   const end = useEndWorkout()
 
+  const openPlayer = (): void => navigation.navigate('Player', undefined, { pop: true })
+
   async function mayUse(plan: WorkoutStart['plan']): Promise<boolean> {
     if (!plan || isExpertPlan(plan))
       return !plan || demand({ to: 'useExpertPlan', plan })
@@ -75,7 +77,7 @@ export function useStartWorkout(): (start: WorkoutStart) => void {
     const [first] = stepsToday(workout)
     if (autoStart && first)
       dispatchWorkout({ type: 'startRun', ref: first, readySec: autoStart.readySec })
-    navigation.navigate('Player')
+    openPlayer()
   }
 
   return useMutation({
@@ -83,7 +85,7 @@ export function useStartWorkout(): (start: WorkoutStart) => void {
       const running = runningWorkout()
       const switches = running ? await wantsToSwitch(running, start) : true
       if (switches === false)
-        navigation.navigate('Player')
+        openPlayer()
       if (switches && await mayUse(start.plan) && (!running || await end('abandon') !== 'kept'))
         await begin(start)
     },

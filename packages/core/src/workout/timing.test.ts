@@ -45,3 +45,8 @@ it('lets a run go on when a rep set is ticked, and stops it when its exercise is
   expect(play(tabata(), tick('a')).timer.steps).toHaveLength(16)
   expect(play(tabata(), { type: 'skip', itemId: 't', skipped: true }).timer).toBeUndefined()
 })
+
+it('dates a round that was paused and left by the pause', () => {
+  const workout = play(tabata(), 12, { type: 'control', control: 'pause' }, 50_000, { type: 'stopTimer' })
+  expect(logOf(workout, at(50_000).wallMs).endedAt).toBe('2027-01-06T18:00:12.000Z')
+})

@@ -13,7 +13,9 @@ import type { Moment, Workout } from './workout'
 /** When a round ended by the wall clock, which can be hours before the app learns of it. */
 function endOfRound(timer: Timer, step: WorkStep, now: Moment): number {
   const later = timer.steps.slice(timer.gettingReady ? timer.index : timer.index + 1, timer.steps.indexOf(step) + 1)
-  const dueMs = later.reduce((end, { seconds }) => end + seconds * 1000, phaseEndsAt(timer))
+  const dueMs = timer.paused
+    ? timer.since
+    : later.reduce((end, { seconds }) => end + seconds * 1000, phaseEndsAt(timer))
   return Math.round(now.wallMs - Math.max(0, now.timerMs - dueMs))
 }
 

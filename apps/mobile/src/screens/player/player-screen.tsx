@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 import { IntervalView } from '@/components/methods/interval-view'
 import { PlayerBar } from '@/components/player/player-bar'
 import { PlayerDock } from '@/components/player/player-dock'
+import { useWasLeft } from '@/components/player/use-was-left'
 import { WorkoutList } from '@/components/player/workout-list'
 import { deferred } from '@/components/ui/deferred'
 import { EmptyState } from '@/components/ui/empty-state'
@@ -29,7 +30,8 @@ function Player({ navigation }: Pick<ScreenProps<'Player'>, 'navigation'>): Reac
   const endWorkout = useEndWorkout()
   const logId = useWorkout(workout => workout.id)
   const isInterval = useWorkout(({ timer }) => timer !== undefined && isIntervalRun(timer))
-  const listOverTimer = useStore(playerViewStore, view => view.listOverTimer)
+  const isLeft = useWasLeft()
+  const listOverTimer = useStore(playerViewStore, view => view.listOverTimer) ?? isLeft
 
   useEffect(() => {
     setPlayerOpen(true)
