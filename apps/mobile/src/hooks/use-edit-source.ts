@@ -25,7 +25,7 @@ export interface EditSource {
 export function useEditSource({ planId, copyOf }: DraftSubject): EditSource | null | undefined {
   const plans = useUserPlans()
   const original = useExpertPlan(copyOf ?? '')
-  if (!plans || original === undefined)
+  if (!plans || (copyOf !== undefined && original === undefined))
     return undefined
   if (planId !== undefined) {
     const saved = plans.find(plan => plan.id === planId)

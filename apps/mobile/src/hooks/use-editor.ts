@@ -11,7 +11,7 @@ export interface Workbench {
   editor: Editor
   context: EditContext
   gear: readonly Gear[]
-  scrollTo: (view: View) => void
+  scrollTo: (view: Pick<View, 'measureLayout'>, roomAbove?: number) => void
 }
 
 export const WorkbenchContext = createContext<Workbench | undefined>(undefined)

@@ -1,13 +1,11 @@
-import { prescriptionFor, tierPrescription } from '../methods/blocks'
-import { CIRCUIT, isIntervalMethod, SUPERSET } from '../methods/presets'
-import { clampTo, LIMITS } from '../model/limits'
+import { tierPrescription } from '../methods/blocks'
+import { CIRCUIT, SUPERSET } from '../methods/presets'
 import { HATFIELD_TIERS } from '../model/vocabulary'
 import { blocksOf } from '../timeline/groups'
-import { roundsOf } from '../timeline/steps'
 import { newItems, setMeasure, tierFor } from './defaults'
 import { kindForMethod, withItems } from './draft'
 import { insertItems } from './items'
-import { leaveBlock, mendBlocks } from './mend-blocks'
+import { leaveBlock, mendBlocks, shareRounds } from './mend-blocks'
 
 import type { Exercise } from '../exercise/schema'
 import type { Interval } from '../methods/presets'
@@ -28,15 +26,6 @@ export function addItems(session: DraftSession, added: Items): DraftSession {
   return opener && session.kind !== 'easy' && !session.items.some(item => item.role === 'main')
     ? { ...next, kind: kindForMethod(opener.block?.method ?? 'classic') }
     : next
-}
-
-/** An interval block keeps its length when an exercise joins: the rounds are dealt out again. */
-function shareRounds(members: Items, total: number): DraftItem[] {
-  return members.map((item, index) => {
-    const seat = { index, count: members.length }
-    const { rounds = 1 } = prescriptionFor('hiit', seat, { workSec: 0, restSec: 0, rounds: total })
-    return item.workSec === undefined ? item : { ...item, rounds: clampTo(LIMITS.rounds, rounds) }
-  })
 }
 
 function joiner(block: Block, exercise: Exercise, context: EditContext): DraftItem[] {
@@ -62,12 +51,10 @@ export function addToBlock(
   return mendBlocks(items, blocksOf(items).flatMap((block) => {
     if (block.id !== blockId)
       return block.items
-    const members = exercises.reduce(
+    return exercises.reduce(
       (soFar, exercise) => [...soFar, ...joiner({ ...block, items: soFar }, exercise, context)],
       block.items,
     )
-    const rounds = block.items.reduce((total, item) => total + roundsOf(item), 0)
-    return isIntervalMethod(block.method) ? shareRounds(members, rounds) : members
   }))
 }
 

@@ -10,8 +10,9 @@ import { convertDraft } from './convert'
 import { nameForCopy } from './copies'
 import { newEasyItems, newItems } from './defaults'
 import { fitToGear, outOfReach } from './fit-gear'
+import { record, startHistory, undo } from './history'
 import { duplicateItems, moveBlock, moveItem, removeItems, replaceExercise } from './items'
-import { addSession, describeSession, duplicateSession, moveSession, moveToSession } from './sessions'
+import { addSession, describeSession, duplicateSession, moveSession, moveToSession, sessionToShow } from './sessions'
 import { shortenTo } from './shorten'
 import { suggestHatfield } from './suggestions'
 
@@ -108,10 +109,11 @@ describe('blocks', () => {
     expect(shape(moveBlock(items, items[1]!.block!.id, -1))).toEqual(['squat+bench+row', 'curl', 'fly'])
   })
 
-  it('keeps a Tabata at four minutes when an exercise joins', () => {
+  it('keeps a Tabata at four minutes when an exercise joins or goes', () => {
     const items = build('tabata', 'burpee')
     const joined = addToBlock(items, items[0]!.block!.id, exercises('push-up'), context)
     expect([shape(joined), estimateSeconds(joined, library)]).toEqual([['burpee+push-up'], 240])
+    expect(estimateSeconds(removeItems(joined, idsOf(joined, 'burpee')), library)).toBe(240)
   })
 
   it('duplicates a whole block as a block of its own', () => {
@@ -151,6 +153,25 @@ describe('sessions', () => {
     const [from, to] = draft.sessions.map(session => session.id) as [string, string]
     const next = moveToSession(draft, { from, to, itemIds: idsOf(firstItems(draft), 'bench', 'row') }, context.newId)
     expect(next.sessions.map(session => shape(session.items))).toEqual([['curl'], ['bench+row']])
+  })
+})
+
+describe('history', () => {
+  it('undoes the keystrokes in one field as one step, and forgets what was undone after a new edit', () => {
+    const start = draftWith('classic', ['squat'], context)
+    const names = ['L', 'Le', 'Legs']
+    const typed = names.reduce((soFar, name) => record(soFar, { ...start, name }, 'name'), startHistory(start))
+    expect(undo(typed).present).toBe(start)
+    expect(record(undo(typed), { ...start, name: 'Arms' }, 'name')).toMatchObject({ past: [start], future: [] })
+  })
+
+  it('shows the session that an edit or its undoing changed', () => {
+    const one = draftWith('classic', ['squat'], context)
+    const two = addSession(one, context.newId)
+    const [first, second] = two.sessions.map(session => session.id)
+    expect(sessionToShow(one, two, first)).toBe(second)
+    expect(sessionToShow(two, one, second)).toBe(first)
+    expect(sessionToShow(two, { ...two, name: 'Other' }, second)).toBe(second)
   })
 })
 

@@ -1,4 +1,8 @@
+import { prescriptionFor } from '../methods/blocks'
+import { isIntervalMethod } from '../methods/presets'
+import { clampTo, LIMITS } from '../model/limits'
 import { blocksOf, takesTurns } from '../timeline/groups'
+import { roundsOf } from '../timeline/steps'
 
 import type { Block } from '../timeline/groups'
 import type { DraftItem } from './draft'
@@ -25,7 +29,24 @@ function handOverClosingRest(now: Block, was: Block): DraftItem[] {
   })
 }
 
-/** After members were added, moved or removed: keeps each block's closing rest, and ends a superset of one. */
+export function shareRounds(members: readonly DraftItem[], total: number): DraftItem[] {
+  return members.map((item, index) => {
+    const seat = { index, count: members.length }
+    const { rounds = 1 } = prescriptionFor('hiit', seat, { workSec: 0, restSec: 0, rounds: total })
+    return item.workSec === undefined ? item : { ...item, rounds: clampTo(LIMITS.rounds, rounds) }
+  })
+}
+
+/** A Tabata stays eight rounds when an exercise joins or goes. Rounds that the user made uneven are left alone. */
+function keepLength(members: DraftItem[], was: Block): DraftItem[] {
+  const rounds = was.items.map(roundsOf)
+  const wereDealt = Math.max(...rounds) > 1 && Math.max(...rounds) - Math.min(...rounds) <= 1
+  return isIntervalMethod(was.method) && wereDealt && members.length !== was.items.length
+    ? shareRounds(members, rounds.reduce((total, count) => total + count))
+    : members
+}
+
+/** After members were added, moved or removed: keeps a block's closing rest and length, and ends a superset of one. */
 export function mendBlocks(before: readonly DraftItem[], after: readonly DraftItem[]): DraftItem[] {
   const earlier = new Map(blocksOf(before).map(block => [block.id, block]))
   return blocksOf(after).flatMap((now) => {
@@ -34,6 +55,6 @@ export function mendBlocks(before: readonly DraftItem[], after: readonly DraftIt
       return now.items
     return now.method === 'supersets' && now.items.length === 1
       ? now.items.map(item => leaveBlock(item, was))
-      : handOverClosingRest(now, was)
+      : keepLength(handOverClosingRest(now, was), was)
   })
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { Screen } from '@/components/ui/screen'
 import { SPACE } from '@/config/tokens'
 import { useTrainingSettings } from '@/hooks/queries/use-training-settings'
+import { useCoveredField } from '@/hooks/use-covered-field'
 import { WorkbenchContext } from '@/hooks/use-editor'
 import { useAnswers } from '@/hooks/use-profile'
 import { useSaveDraft } from '@/hooks/use-save-draft'
@@ -20,9 +21,12 @@ import { SessionEditor } from './session-editor'
 import { SessionTabs } from './session-tabs'
 
 import type { EditSource } from '@/hooks/use-edit-source'
+import type { Workbench } from '@/hooks/use-editor'
 import type { ExerciseLibrary } from '@workout-plan/core/exercise/library'
 import type { ReactElement } from 'react'
 import type { ScrollView } from 'react-native'
+
+const EXERCISE_HEADING_HEIGHT = 80
 
 export function PlanEditor({ source, library }: { source: EditSource, library: ExerciseLibrary }): ReactElement {
   const [editor] = useState(() => createEditor(source.subject, source.makeBase()))
@@ -32,10 +36,16 @@ export function PlanEditor({ source, library }: { source: EditSource, library: E
   const scrollRef = useRef<ScrollView>(null)
   const contentRef = useRef<View>(null)
 
-  function scrollTo(view: View): void {
+  const scrollTo: Workbench['scrollTo'] = (view, roomAbove = SPACE.giant) => {
     if (contentRef.current)
-      view.measureLayout(contentRef.current, (_, top) => scrollRef.current?.scrollTo({ y: top - SPACE.giant }))
+      view.measureLayout(contentRef.current, (_, top) => scrollRef.current?.scrollTo({ y: top - roomAbove }))
   }
+
+  useCoveredField((field) => {
+    const { panel, arranging } = editor.getState()
+    if (!panel && !arranging)
+      scrollTo(field, EXERCISE_HEADING_HEIGHT)
+  })
 
   return (
     <WorkbenchContext value={{ editor, context: { library, goal, level, newId }, gear, scrollTo }}>

@@ -28,7 +28,7 @@ function SessionFigures({ session }: { session: DraftSession }): ReactElement {
   const { library } = useWorkbench().context
   const facts = [
     countOf(session.items.length, 'exercise'),
-    `about ${estimateMinutes(session.items, library)} min`,
+    `about ${estimateMinutes(session.items, library)}\u00A0min`,
     session.day === undefined ? undefined : WEEKDAYS[session.day],
   ]
   return (

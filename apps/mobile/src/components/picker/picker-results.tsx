@@ -31,6 +31,7 @@ const NO_ANCHORING = { disabled: true }
 
 const styles = StyleSheet.create({
   list: { paddingBottom: SPACE.giant },
+  hidden: { display: 'none' },
   padded: { padding: SPACE.lg },
   heading: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 })
@@ -77,6 +78,7 @@ export function PickerResults(props: PickerResultsProps): ReactElement {
   const shortList = suggested?.length
     ? { heading: 'Suggested', ids: suggested.slice(0, MOST_SUGGESTED).map(exercise => exercise.id) }
     : { heading: 'Recent', ids: recentIds }
+  const isSearching = text.trim() !== ''
   const isFiltered = Object.values(filters).some(Boolean)
   const nothingFound = isFiltered
     ? { hint: 'Filters are on.', action: { label: 'Clear filters', onPress: () => setFilters({}) } }
@@ -87,7 +89,7 @@ export function PickerResults(props: PickerResultsProps): ReactElement {
   return (
     <FlashList
       ref={listRef}
-      data={text.trim() === '' ? withShortList(found, shortList.heading, shortList.ids) : found}
+      data={isSearching ? found : withShortList(found, shortList.heading, shortList.ids)}
       getItemType={line => typeof line}
       renderItem={({ item: line }) => typeof line === 'string'
         ? <Text role="heading" aria-level={2} variant="small" weight="bold" style={styles.heading}>{line}</Text>
@@ -99,7 +101,12 @@ export function PickerResults(props: PickerResultsProps): ReactElement {
               onOpen={onOpen}
             />
           )}
-      ListHeaderComponent={<PickerFilters filters={filters} myGear={myGear} onChange={setFilters} />}
+      ListHeaderComponent={(
+        // With the keyboard open, a small phone has room for results or for filters that are off, not both.
+        <View style={isSearching && !isFiltered && styles.hidden}>
+          <PickerFilters filters={filters} myGear={myGear} onChange={setFilters} />
+        </View>
+      )}
       ListEmptyComponent={(
         <View style={styles.padded}><EmptyState icon="search" title="No exercises match" {...nothingFound} /></View>
       )}

@@ -26,8 +26,7 @@ export function ConvertSheet({ method, onClose }: { method: Method, onClose: () 
   return (
     <Sheet title={`Convert to ${METHOD_LABELS[method]}?`} onClose={onClose}>
       <Text variant="small" color="secondary" center>
-        Converting gives your exercises the blocks and numbers below. Warm-ups, cool-downs and notes stay.
-        If you keep them as they are, only new exercises follow the method.
+        Your exercises can take the numbers below, or keep their own. Warm-ups and notes stay either way.
       </Text>
       <Row gap="md" align="stretch" wrap>
         <Button grow variant="secondary" label="Keep them" onPress={() => take({ ...draft, method })} />

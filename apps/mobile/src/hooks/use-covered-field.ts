@@ -1,0 +1,22 @@
+import { useEffect, useEffectEvent } from 'react'
+import { Keyboard, TextInput } from 'react-native'
+
+import type { View } from 'react-native'
+
+/** A screen's footer rides on top of the keyboard, and covers a field as well. */
+const FOOTER_HEIGHT = 100
+
+/** Reports the focused field when the keyboard opens over it. iOS shrinks the list then, and does not scroll it. */
+export function useCoveredField(onCovered: (field: Pick<View, 'measureLayout'>) => void): void {
+  const report = useEffectEvent(onCovered)
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => {
+      const field = TextInput.State.currentlyFocusedInput()
+      field?.measureInWindow((_left, top, _width, height) => {
+        if (top + height > endCoordinates.screenY - FOOTER_HEIGHT)
+          report(field)
+      })
+    })
+    return () => subscription.remove()
+  }, [])
+}
