@@ -76,7 +76,8 @@ function buildScene(exercise: ExerciseFacts, motion: Motion): Scene {
     const progress = keyProgress[poster]!
     const closeUp = closeUpFor(exercise)
     const subject = (closeUp ?? figureShapes)(flesh, bodyAt(progress))
-    return createPainter(fitCircle(camera, subject, size, closeUp ? 0.85 : 0.96), size, FLOOR_RADIUS)(shapesAt(progress))
+    const paint = createPainter(fitCircle(camera, subject, size, closeUp ? 0.85 : 0.96), size, FLOOR_RADIUS)
+    return paint(shapesAt(progress))
   }
 
   const poseKeyAt = (progress: number): string =>
