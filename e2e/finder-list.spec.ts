@@ -137,6 +137,9 @@ test.describe('the finder', { tag: '@finder' }, () => {
     await button(page, 'Back').click()
     await expect.poll(middleCard).toEqual(before)
     await expect(button(page, 'Days: any')).toBeAttached()
+
+    await page.getByRole('searchbox').fill('muscle')
+    await expect(page.getByTestId('match-count')).toBeInViewport()
   })
 
   test('compares two plans side by side, chosen in the list or from a plan', async ({ page }) => {

@@ -9,7 +9,7 @@ const catalogue = [
   sampleSummary('tabata', { title: 'Four-Minute Fire', method: 'tabata', goal: 'lose_weight', gear: [] }),
   sampleSummary('hatfield', { title: 'Three Tiers', method: 'hatfield', daysPerWeek: 4, exerciseIds: ['squat'] }),
   sampleSummary('dumbbells', { title: 'Café Strength', gear: ['dumbbell'], exerciseIds: ['press'] }),
-  sampleSummary('mention', { title: 'Basics', description: 'Steady strength work.', exerciseIds: [] }),
+  sampleSummary('mention', { title: 'Basics', description: 'Steady strength work.', focus: ['core'], minutes: 25 }),
 ]
 const search = createPlanSearch(catalogue, SAMPLE_LIBRARY)
 
@@ -27,6 +27,7 @@ describe('plan search', () => {
     ['ohp', 'dumbbells'],
     ['cafe', 'dumbbells'],
     ['fat loss at home', 'tabata'],
+    ['abs in 25 minutes', 'mention'],
     ['no equipment', 'tabata'],
   ])('%j finds %s', (query, id) => {
     expect([...search(query)?.keys() ?? []]).toEqual([id])

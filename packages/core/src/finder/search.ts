@@ -2,6 +2,7 @@ import Fuse from 'fuse.js/basic'
 
 import { countOf, EQUIPMENT_LABELS, GOAL_LABELS, METHOD_LABELS } from '../model/labels'
 import { wordsOf } from '../model/search-words'
+import { FILTER_OPTIONS } from './filters'
 import { FOCUS_LABELS, needsGym } from './wording'
 
 import type { ExerciseLibrary } from '../exercise/library'
@@ -13,6 +14,14 @@ const MIN_FUZZY_LENGTH = 4
 const WEIGHTS = { title: 4, facts: 3, exercises: 2, description: 1 }
 const FILLER = /^(?:an?|and|at|for|in|my|of|only|the|to|with|plan|program|programme|routine|workout)$/
 
+const SLANG = new Map([
+  ['abs', ['core']],
+  ['booty', ['glute']],
+  ['bum', ['glute']],
+  ['hit', ['hiit']],
+  ['ppl', ['push', 'pull', 'leg']],
+])
+
 const GOAL_WORDS: Record<Goal, string> = {
   lose_weight: 'fat loss burn slim',
   build_muscle: 'hypertrophy mass size bulk bodybuilding',
@@ -23,16 +32,21 @@ const GOAL_WORDS: Record<Goal, string> = {
 /** Finds plans by words. Gives how well each found plan fits, by id, or nothing while there is no word to look for. */
 export type PlanSearch = (query: string) => Map<string, number> | undefined
 
-/** "3 days" and "3-day" become one word, and so do "no equipment" and "no jumping". */
+/** "3 days" and "3-day" become one word, and so do "30 minutes" and "no equipment". */
 function termsOf(text: string): string[] {
-  return wordsOf(text.replace(/\b(\d)[\s-]*days?\b/gi, '$1day').replace(/\bno[\s-]+(?=[a-z])/gi, 'no'))
-    .filter(word => !FILLER.test(word))
+  const joined = text
+    .replace(/\b(\d+)[\s-]*(day|min)(?:ute)?s?\b/gi, '$1$2')
+    .replace(/\bno[\s-]+(?=[a-z])/gi, 'no')
+  return wordsOf(joined).flatMap(word => SLANG.get(word) ?? word).filter(word => !FILLER.test(word))
 }
 
 function factsOf(plan: PlanSummary): string {
   return [
     `${GOAL_LABELS[plan.goal]} ${GOAL_WORDS[plan.goal]} ${plan.level} ${METHOD_LABELS[plan.method]}`,
     countOf(plan.daysPerWeek, 'day'),
+    ...FILTER_OPTIONS.maxMinutes.filter(limit => plan.longestMinutes <= limit).map(limit => `${limit} min`),
+    `${plan.minutes} min`,
+    plan.timesEachMuscle >= plan.daysPerWeek - plan.days.easy ? 'full body' : '',
     ...plan.focus.map(focus => FOCUS_LABELS[focus]),
     ...plan.gear.map(piece => EQUIPMENT_LABELS[piece]),
     plan.gear.length === 0 ? 'bodyweight no equipment' : '',

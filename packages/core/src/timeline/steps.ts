@@ -34,11 +34,14 @@ export function roundsOf(item: PlanItem): number {
   return item.workSec === undefined ? 1 : item.rounds ?? 1
 }
 
-function effortWithRest(item: PlanItem, place: Placed): Step[] {
+// Spelt out, since spreading is much slower and storing the catalogue estimates every session of every phase.
+function effortWithRest(item: PlanItem, { itemId, setIndex, round, groupIndex }: Placed): Step[] {
   const effort: Step = item.workSec === undefined
-    ? { ...place, kind: 'reps' }
-    : { ...place, kind: 'work', seconds: item.workSec }
-  return item.restSec > 0 ? [effort, { ...place, kind: 'rest', seconds: item.restSec }] : [effort]
+    ? { itemId, setIndex, round, groupIndex, kind: 'reps' }
+    : { itemId, setIndex, round, groupIndex, kind: 'work', seconds: item.workSec }
+  return item.restSec > 0
+    ? [effort, { itemId, setIndex, round, groupIndex, kind: 'rest', seconds: item.restSec }]
+    : [effort]
 }
 
 function stepsOfSet(group: readonly PlanItem[], groupIndex: number, setIndex: number): Step[] {

@@ -1,3 +1,4 @@
+import { isLocked } from '@workout-plan/core/finder/ranking'
 import { countOf } from '@workout-plan/core/model/labels'
 
 import { Button } from '@/components/ui/button'
@@ -19,7 +20,7 @@ interface FinderHeaderProps {
 }
 
 export function FinderHeader({ finder, onCompare }: FinderHeaderProps): ReactElement {
-  const { query, hitCount = 0, findings, filters, change } = finder
+  const { query, hitCount = 0, findings, filters, seeker, change } = finder
   const matchCount = findings.matches.length
   // The goals make way, so that what is found shows above the keyboard.
   const searching = query !== ''
@@ -35,7 +36,7 @@ export function FinderHeader({ finder, onCompare }: FinderHeaderProps): ReactEle
           <Text role="status" testID="match-count" variant="small" color="secondary" tabular>
             {countOf(matchCount, 'plan')}
           </Text>
-          {onCompare && matchCount > 1 && (
+          {onCompare && findings.matches.filter(plan => !isLocked(plan, seeker)).length > 1 && (
             <Button
               small
               variant="link"

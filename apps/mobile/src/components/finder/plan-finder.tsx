@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import { activeKeys } from '@workout-plan/core/finder/filters'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -20,7 +20,8 @@ import { FinderHeader } from './finder-header'
 import { resultRows } from './result-rows'
 
 import type { ResultRow } from './result-rows'
-import type { Seeker } from '@workout-plan/core/finder/filters'
+import type { FlashListRef } from '@shopify/flash-list'
+import type { PlanFilters, Seeker } from '@workout-plan/core/finder/filters'
 import type { PlanSummary } from '@workout-plan/core/finder/summary'
 import type { ReactElement } from 'react'
 
@@ -43,12 +44,36 @@ function Result({ row: { plan, heading, leads, reasons, caveats }, choice }: Res
   )
 }
 
+function ComparePrompt({ first, onCancel }: { first?: PlanSummary, onCancel: () => void }): ReactElement {
+  return (
+    <Row justify="space-between">
+      <Text role="status" variant="small" weight="medium">
+        {first ? `Choose a plan to compare with ${first.title}` : 'Choose two plans to compare'}
+      </Text>
+      <Button small variant="secondary" label="Cancel" onPress={onCancel} />
+    </Row>
+  )
+}
+
 export function PlanFinder({ catalogue, seeker }: { catalogue: PlanSummary[], seeker: Seeker }): ReactElement {
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
   const finder = useFinder(catalogue, seeker)
-  const [showsFilters, setShowsFilters] = useState(false)
   const [comparing, setComparing] = useState<{ first?: PlanSummary }>()
+  const listRef = useRef<FlashListRef<ResultRow>>(null)
+  const [filtersBefore, setFiltersBefore] = useState<PlanFilters>()
+
+  // The search and the full filters can be reached from far down the list, where their result would be out of sight.
+  const showTop = (): void => listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  function search(query: string): void {
+    finder.setQuery(query)
+    showTop()
+  }
+  function closeFilters(): void {
+    if (filtersBefore !== finder.filters)
+      showTop()
+    setFiltersBefore(undefined)
+  }
 
   function chooseToCompare(plan: PlanSummary): void {
     const first = comparing?.first
@@ -69,27 +94,21 @@ export function PlanFinder({ catalogue, seeker }: { catalogue: PlanSummary[], se
               label="Search plans"
               placeholder="Search"
               value={finder.query}
-              onChangeText={finder.setQuery}
+              onChangeText={search}
             />
           </Stack>
           <IconButton
             label={`All filters, ${activeKeys(finder.filters).length} on`}
             icon="options-outline"
             variant="secondary"
-            onPress={() => setShowsFilters(true)}
+            onPress={() => setFiltersBefore(finder.filters)}
           />
         </Row>
       )}
-      footer={comparing && (
-        <Row justify="space-between">
-          <Text role="status" variant="small" weight="medium">
-            {comparing.first ? `Choose a plan to compare with ${comparing.first.title}` : 'Choose two plans to compare'}
-          </Text>
-          <Button small variant="secondary" label="Cancel" onPress={() => setComparing(undefined)} />
-        </Row>
-      )}
+      footer={comparing && <ComparePrompt first={comparing.first} onCancel={() => setComparing(undefined)} />}
     >
       <FlashList
+        ref={listRef}
         testID="plan-list"
         data={resultRows(finder)}
         drawDistance={120}
@@ -110,11 +129,11 @@ export function PlanFinder({ catalogue, seeker }: { catalogue: PlanSummary[], se
           />
         )}
       />
-      {showsFilters && (
+      {filtersBefore && (
         <AllFilters
           filtering={finder}
           matchCount={finder.findings.matches.length}
-          onClose={() => setShowsFilters(false)}
+          onClose={closeFilters}
         />
       )}
     </Screen>

@@ -1,3 +1,5 @@
+import { isFinished } from '@workout-plan/core/plan/active-plan'
+
 import { allRecords, findRecord } from '@/db/records'
 import { cataloguePlans, planSummaries } from '@/db/schema'
 
@@ -12,11 +14,13 @@ export function useCatalogue(): PlanSummary[] | undefined {
   return useStored(['catalogue'], on => allRecords(on, planSummaries))
 }
 
-/** The snapshot if the plan is active. Null for a plan that is not on this device. */
+/** The snapshot while the plan is under way. Null for a plan that is not on this device. */
 export function useExpertPlan(id: string): ExpertPlan | null | undefined {
   const active = useActivePlan()
   const listed = useStored(['catalogue', id], async on => await findRecord(on, cataloguePlans, id) ?? null)
   if (active === undefined)
     return undefined
-  return active?.source === 'catalogue' && active.snapshot.id === id ? active.snapshot : listed
+  if (active?.source !== 'catalogue' || active.snapshot.id !== id)
+    return listed
+  return isFinished(active) && listed !== null ? listed : active.snapshot
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { isLocked } from '@workout-plan/core/finder/ranking'
 import { summarisePlan } from '@workout-plan/core/finder/summary'
-import { nextSession } from '@workout-plan/core/plan/active-plan'
+import { isFinished, nextSession } from '@workout-plan/core/plan/active-plan'
 import { progressOf } from '@workout-plan/core/plan/progress'
 import { useState } from 'react'
 
@@ -75,7 +75,7 @@ interface PlanDetailProps {
 
 function PlanDetail({ plan, library, seeker }: PlanDetailProps): ReactElement {
   const current = useActivePlan()
-  const active = current?.snapshot.id === plan.id ? current : undefined
+  const active = current?.snapshot.id === plan.id && !isFinished(current) ? current : undefined
   const [compares, setCompares] = useState(false)
   const summary = summarisePlan(plan, library)
   return (
