@@ -15,7 +15,6 @@ const scratch = mkdtempSync(join(tmpdir(), 'workout-plan-package-'))
 const EDITOR_TOKEN = 'editor-token-for-this-check'
 
 function run(folder: string, program: string, args: string[], env = {}): string {
-  mkdirSync(folder, { recursive: true })
   const options = { cwd: folder, env: { ...process.env, ...env } }
   return execFileSync(program, args, { ...options, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] }).trim()
 }
@@ -50,16 +49,12 @@ try {
   const clone = join(scratch, 'clone')
   run('.', 'git', ['clone', '--quiet', '.', clone])
   const tarball = join(clone, run(clone, 'npm', ['pack', '--loglevel=error']).split('\n').at(-1) as string)
-  const prefix = join(scratch, 'global')
-  run(scratch, 'npm', ['install', '--global', '--prefix', prefix, '--loglevel=error', tarball])
-  await checkCommand(join(prefix, 'bin/workout-plan'))
-  console.log('The packed tarball works.')
-
-  const project = join(scratch, 'project')
-  run(project, 'npm', ['init', '--yes'])
-  run(project, 'npm', ['install', '--loglevel=error', `git+${pathToFileURL(clone).href}`])
-  await checkCommand(join(project, 'node_modules/.bin/workout-plan'))
-  console.log('The install from git works.')
+  for (const source of [tarball, `git+${pathToFileURL(clone).href}`]) {
+    const prefix = mkdtempSync(join(scratch, 'global-'))
+    run(scratch, 'npm', ['install', '--global', '--install-links', '--prefix', prefix, '--loglevel=error', source])
+    await checkCommand(join(prefix, 'bin/workout-plan'))
+    console.log(`Works: ${source}`)
+  }
 }
 finally {
   rmSync(scratch, { recursive: true, force: true })
