@@ -64,6 +64,7 @@ test('a changed plan, a video and an article reach the app; the active plan and 
     const refresh = page.waitForResponse(/\/catalogue\?since=[1-9]/)
     await page.goto('/find')
     expect(await (await refresh).json()).toMatchObject({ complete: false, plans: [{ version: plan.version + 1 }] })
+    await page.getByLabel('Search plans').fill('Second edition')
     await expect(button(/^Second edition/)).toBeVisible()
   })
 
@@ -85,8 +86,8 @@ test('a changed plan, a video and an article reach the app; the active plan and 
       if (isWithdrawn) {
         await publish(baseURL!, { 'withdraw.yaml': `plans: [${plan.id}]` })
         await page.goto('/find')
-        await expect(page.getByTestId('plan-title').first()).toBeVisible()
-        await expect(button(/^Second edition/)).toBeHidden()
+        await page.getByLabel('Search plans').fill('Second edition')
+        await expect(page.getByText('No plans match')).toBeVisible()
       }
       await page.goto('/')
       await expect(startFirstSession).toBeVisible()
