@@ -30,7 +30,7 @@ test('acceptance 6: a default Tabata is 8 × 20/10 and ends at 4:00', { tag: '@m
     }
   }
 
-  await expect(button(page, 'Pause')).toBeHidden()
+  await expectDial(page, 'Done, 2:40, of work')
   expect((await heard(page)).slice(-6))
     .toEqual(['work', 'Last round.', 'block-end', 'Block done.', 'finish', 'Workout complete.'])
   const log = await savedLog(page, user)
@@ -98,7 +98,9 @@ test.describe('the interval timer', { tag: '@methods' }, () => {
     await page.clock.runFor(14_500)
     await expectDial(page, 'Work, 1, Round 3 of 3')
     await page.clock.runFor(500)
-    await expect(button(page, 'Pause')).toBeHidden()
+    await expectDial(page, 'Done, 0:15, of work')
+    await button(page, 'Continue').click()
+    await expect(button(page, 'Save workout')).toBeVisible()
   })
 
   test('counts down first when asked to, and keeps quiet when told to', async ({ page, user }) => {

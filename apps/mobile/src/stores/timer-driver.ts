@@ -1,7 +1,7 @@
 import { alertsAhead } from '@workout-plan/core/timer/alerts'
 import { cueAt, nextWakeAt } from '@workout-plan/core/timer/cues'
-import { readTimer } from '@workout-plan/core/timer/reading'
-import { advanceTimer, phaseEndsAt } from '@workout-plan/core/timer/timer'
+import { isIntervalRun, readTimer } from '@workout-plan/core/timer/reading'
+import { advanceTimer, isFinished, phaseEndsAt } from '@workout-plan/core/timer/timer'
 import { scriptOfWorkout } from '@workout-plan/core/workout/timer-script'
 import { AppState, Platform } from 'react-native'
 
@@ -14,6 +14,7 @@ import { workoutNow } from '@/lib/workout-clock'
 
 import { cueSettingsStore } from './cue-settings-store'
 import { createDeviceStore } from './device-store'
+import { showFinishedRun } from './finished-run-store'
 import { dispatchWorkout, runningWorkout, useWorkoutStore } from './workout-store'
 
 import type { Alert } from '@workout-plan/core/timer/alerts'
@@ -64,7 +65,10 @@ function createPulse(): { pulse: () => void, stop: () => void } {
       lastPlayed = JSON.stringify(cue)
       playCue(cue, cueSettingsStore.getState())
     }
-    if (advanceTimer(timer, now).timer !== timer)
+    const advanced = advanceTimer(timer, now).timer
+    if (cue && isFinished(advanced) && isIntervalRun(timer))
+      showFinishedRun(timer)
+    if (advanced !== timer)
       dispatchWorkout({ type: 'advance' })
     else if (phaseEndsAt(timer) < Infinity)
       timeout = setTimeout(pulse, nextWakeAt(timer, now, script) - now)

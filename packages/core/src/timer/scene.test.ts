@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest'
 
 import { inBlock, scriptOf, timed, timerOver } from '../testing/timed-sessions'
 import { readTimer } from './reading'
-import { sceneOf } from './scene'
+import { closingSceneOf, sceneOf } from './scene'
 
 const twice = { sets: 2, setRestSec: 60, effort: 'hard' } as const
 const items = [
@@ -12,8 +12,8 @@ const items = [
 
 function sceneAt(second: number) {
   const timer = timerOver(items)
-  const { word, heading, featured, advice, next } = sceneOf(timer, readTimer(timer, second * 1000)!, scriptOf(items))!
-  return [word, heading, featured?.name, advice, next].filter(Boolean).join(' | ')
+  const { dial, heading, featured, advice, next } = sceneOf(timer, readTimer(timer, second * 1000)!, scriptOf(items))!
+  return [dial.word, heading, featured?.name, advice, next].filter(Boolean).join(' | ')
 }
 
 describe('the interval view', () => {
@@ -26,5 +26,10 @@ describe('the interval view', () => {
     [200, 'Rest | Tabata · Block 2 of 2'],
   ])('at second %d says %s', (second, words) => {
     expect(sceneAt(second)).toBe(words)
+  })
+
+  it('closes with the time worked', () => {
+    expect(closingSceneOf(timerOver(items), scriptOf(items), round => round.seconds)?.dial)
+      .toMatchObject({ word: 'Done', figures: '1:50' })
   })
 })

@@ -1,14 +1,15 @@
 import { EFFORT_WORDS } from '../methods/presets'
 import { METHOD_LABELS, ROLE_LABELS } from '../model/labels'
-import { formatDuration } from '../units/duration'
+import { formatClock, formatDuration } from '../units/duration'
 import { formatCounter } from './places'
 import { comingEffort, describeEffort } from './script'
 
-import type { TimerReading } from './reading'
+import type { TimedStep, WorkStep } from '../timeline/steps'
+import type { PhaseKind, TimerReading } from './reading'
 import type { NamedPlace, Script } from './script'
 import type { Timer } from './timer'
 
-export type Mood = 'ready' | 'warmup' | 'main' | 'cooldown' | 'rest' | 'setRest' | 'paused'
+export type Mood = 'ready' | 'warmup' | 'main' | 'cooldown' | 'rest' | 'setRest' | 'paused' | 'done'
 
 const MOOD_WORDS: Record<Mood, string> = {
   ready: 'Get ready',
@@ -18,12 +19,16 @@ const MOOD_WORDS: Record<Mood, string> = {
   rest: 'Rest',
   setRest: 'Recover',
   paused: 'Paused',
+  done: 'Done',
 }
 
 /** What the interval view says at one moment. */
 export interface Scene {
   mood: Mood
-  word: string
+  phase: PhaseKind | 'done'
+  step: TimedStep
+  dial: { word: string, figures: string, caption: string, total: number, left: number }
+  timeLeft: string
   /** Such as "Tabata · Block 1 of 2". */
   heading: string
   /** The effort under way, or the one that this rest follows. */
@@ -67,8 +72,35 @@ export function sceneOf(timer: Timer, reading: TimerReading, script: Script): Sc
   const current = { ...timer, index: reading.index, gettingReady: reading.phase === 'ready' }
   const coming = describeEffort(script, comingEffort(current, script))
   const mood = moodOf(reading, place)
-  const scene = { mood, word: MOOD_WORDS[mood], heading: headingOf(place), place }
-  return reading.phase === 'work'
+  const { phase, step, secondsLeft } = reading
+  const dial = {
+    word: MOOD_WORDS[mood],
+    figures: secondsLeft < 60 ? `${secondsLeft}` : formatClock(secondsLeft),
+    caption: formatCounter(place.inner),
+    total: Math.ceil(reading.lengthMs / 1000),
+    left: secondsLeft,
+  }
+  const timeLeft = `${formatClock(Math.ceil(reading.totalLeftMs / 1000))} left`
+  const scene = { mood, phase, step, dial, timeLeft, heading: headingOf(place), place }
+  return phase === 'work'
     ? { ...scene, featured: place, advice: adviceOf(reading, place), next: nextOf(current, place, coming) }
     : { ...scene, featured: coming }
+}
+
+/** After the last phase: how long the user worked, and what is next. */
+export function closingSceneOf(timer: Timer, script: Script, workedSec: (of: WorkStep) => number): Scene | undefined {
+  const rounds = timer.steps.filter(step => step.kind === 'work')
+  const step = rounds.at(-1)
+  const place = describeEffort(script, step)
+  const figures = formatClock(rounds.reduce((total, round) => total + workedSec(round), 0))
+  return step && place && {
+    mood: 'done',
+    phase: 'done',
+    step,
+    dial: { word: MOOD_WORDS.done, figures, caption: 'of work', total: 1, left: 1 },
+    timeLeft: 'Finished',
+    heading: headingOf(place),
+    place,
+    featured: describeEffort(script, script.afterRun),
+  }
 }

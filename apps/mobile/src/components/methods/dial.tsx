@@ -9,6 +9,7 @@ import type { ReactElement, ReactNode } from 'react'
 import type { TextStyle } from 'react-native'
 
 const RADIUS = 47
+const ARC = `A${RADIUS} ${RADIUS} 0 0 1`
 const MOST_SEGMENTS = 60
 const LARGEST = 520
 
@@ -25,10 +26,12 @@ function pointAt(turn: number): string {
 
 /** The segments from `from` up to `to`, clockwise from the top. */
 function segmentsPath(from: number, to: number, count: number): string {
+  // A single segment is a closed ring, drawn as two halves.
+  if (count === 1)
+    return to > from ? `M${pointAt(0)}${ARC} ${pointAt(0.5)}${ARC} ${pointAt(1)}` : ''
   const gap = count > 30 ? 0.0022 : 0.0035
-  const arc = `A${RADIUS} ${RADIUS} 0 ${count === 1 ? 1 : 0} 1`
   return Array.from({ length: to - from }, (_, offset) => from + offset)
-    .map(at => `M${pointAt(at / count + gap)}${arc} ${pointAt((at + 1) / count - gap)}`)
+    .map(at => `M${pointAt(at / count + gap)}${ARC} ${pointAt((at + 1) / count - gap)}`)
     .join('')
 }
 

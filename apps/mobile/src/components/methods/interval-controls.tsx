@@ -1,18 +1,21 @@
 import { ADJUST_SEC } from '@workout-plan/core/timer/controls'
 import { StyleSheet } from 'react-native'
 
-import { IconButton } from '@/components/ui/button'
+import { Button, IconButton } from '@/components/ui/button'
 import { Row } from '@/components/ui/layout'
 import { Tappable } from '@/components/ui/tappable'
 import { Text } from '@/components/ui/text'
 import { RADIUS, TOUCH_SIZE } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
+import { dismissFinishedRun } from '@/stores/finished-run-store'
 import { dispatchWorkout } from '@/stores/workout-store'
 
 import { useStageRoom } from './stage'
 
 import type { TimerControl } from '@workout-plan/core/timer/controls'
 import type { ReactElement } from 'react'
+
+const MAIN_SIZE = { roomy: 88, tight: 68 }
 
 const styles = StyleSheet.create({
   adjust: {
@@ -49,8 +52,13 @@ export function AdjustButtons(): ReactElement {
   )
 }
 
+export function ContinueButton(): ReactElement {
+  return <Button label="Continue" style={{ minHeight: MAIN_SIZE[useStageRoom()] }} onPress={dismissFinishedRun} />
+}
+
 export function IntervalControls({ paused }: { paused: boolean }): ReactElement {
-  const roomy = useStageRoom() === 'roomy'
+  const room = useStageRoom()
+  const roomy = room === 'roomy'
   const outer = { size: roomy ? 52 : TOUCH_SIZE }
   const inner = { size: roomy ? 64 : 52, variant: 'secondary' } as const
   return (
@@ -58,7 +66,7 @@ export function IntervalControls({ paused }: { paused: boolean }): ReactElement 
       <IconButton {...outer} icon="refresh" label="Restart this phase" onPress={press('restart')} />
       <IconButton {...inner} icon="play-skip-back" label="Back one phase" onPress={press('back')} />
       <IconButton
-        size={roomy ? 88 : 68}
+        size={MAIN_SIZE[room]}
         variant="primary"
         icon={paused ? 'play' : 'pause'}
         label={paused ? 'Resume' : 'Pause'}

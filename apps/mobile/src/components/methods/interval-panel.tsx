@@ -13,8 +13,7 @@ import { useWorkout } from '@/stores/workout-store'
 import { RepPicker } from './rep-picker'
 import { STAGE_TEXT_SCALE, useStageRoom } from './stage'
 
-import type { EffortRef, TimedStep } from '@workout-plan/core/timeline/steps'
-import type { PhaseKind } from '@workout-plan/core/timer/reading'
+import type { EffortRef } from '@workout-plan/core/timeline/steps'
 import type { Scene } from '@workout-plan/core/timer/scene'
 import type { ReactElement } from 'react'
 
@@ -27,7 +26,8 @@ const SIZES = {
 
 type Sizes = typeof SIZES[keyof typeof SIZES]
 
-function WorkNotes({ scene, step, sizes }: { scene: Scene, step: TimedStep, sizes: Sizes }): ReactElement {
+function WorkNotes({ scene, sizes }: { scene: Scene, sizes: Sizes }): ReactElement {
+  const { step } = scene
   const unit = useUnit()
   const scale = sizes === SIZES.roomy ? STAGE_TEXT_SCALE : 1
   const loadKg = useWorkout(workout => valuesOf(workout, step).loadKg)
@@ -44,17 +44,15 @@ function WorkNotes({ scene, step, sizes }: { scene: Scene, step: TimedStep, size
 
 interface IntervalPanelProps {
   scene: Scene
-  step: TimedStep
-  phase: PhaseKind
   onNote: (round: EffortRef) => void
 }
 
 /** The exercise and what follows it; during a rest, the reps of the round before. Its height never changes. */
-export function IntervalPanel({ scene, step, phase, onNote }: IntervalPanelProps): ReactElement {
+export function IntervalPanel({ scene, onNote }: IntervalPanelProps): ReactElement {
   const sizes = SIZES[useStageRoom()]
   const workout = useWorkout(running => running)
-  const { featured, place } = scene
-  const name = featured?.name ?? 'Finish'
+  const { featured, place, step, phase } = scene
+  const name = featured?.name ?? (phase === 'done' ? 'Save your workout' : 'Finish')
   const isResting = phase === 'rest' || phase === 'setRest'
   const hasCaption = phase !== 'work' && sizes === SIZES.roomy
   return (
@@ -68,7 +66,7 @@ export function IntervalPanel({ scene, step, phase, onNote }: IntervalPanelProps
           </Text>
         </Stack>
       </Row>
-      {phase === 'work' && <WorkNotes scene={scene} step={step} sizes={sizes} />}
+      {phase === 'work' && <WorkNotes scene={scene} sizes={sizes} />}
       {isResting && hasRepsToCount(workout, place) && (
         <RepPicker key={effortKey(step)} round={step} place={place} onMore={() => onNote(refOf(step))} />
       )}

@@ -43,7 +43,8 @@ export function RepPicker({ round, place, onMore }: RepPickerProps): ReactElemen
   const counts = Array.from({ length: CHOICES }, (_, offset) => lowest + offset)
   if (reps !== undefined && !counts.includes(reps) && reps !== middle)
     setMiddle(reps)
-  const caption = ['Reps just now', lastReps !== undefined && `last time ${lastReps}`, loadKg && formatWeight(loadKg, unit)]
+  const weight = loadKg && formatWeight(loadKg, unit)
+  const caption = ['Reps just now', lastReps !== undefined && `last time ${lastReps}`, weight]
 
   function choose(count: number): void {
     dispatchWorkout({ type: 'enter', ref: refOf(round), values: { reps: count === reps ? null : count } })

@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native'
 import { RADIUS } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
 
-import type { Counter } from '@workout-plan/core/timer/places'
-import type { PhaseKind } from '@workout-plan/core/timer/reading'
 import type { ReactElement } from 'react'
 
 const MOST_PIPS = 30
@@ -15,10 +13,10 @@ const styles = StyleSheet.create({
 })
 
 /** One pip for each round of the block, lit once the round has begun. */
-export function RoundPips({ counter, phase }: { counter: Counter, phase: PhaseKind }): ReactElement {
+export function RoundPips({ begun, rounds }: { begun: number, rounds: number }): ReactElement {
   const { colors } = useTheme()
-  const count = Math.min(MOST_PIPS, counter.of)
-  const lit = count * (phase === 'ready' ? counter.at - 1 : counter.at) / counter.of
+  const count = Math.min(MOST_PIPS, rounds)
+  const lit = count * begun / rounds
   return (
     <View aria-hidden style={styles.row}>
       {Array.from({ length: count }, (_, pip) => (

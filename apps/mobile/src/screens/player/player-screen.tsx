@@ -1,4 +1,3 @@
-import { isIntervalRun } from '@workout-plan/core/timer/reading'
 import { useEffect, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useStore } from 'zustand'
@@ -12,6 +11,7 @@ import { deferred } from '@/components/ui/deferred'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Screen } from '@/components/ui/screen'
 import { useEndWorkout } from '@/hooks/use-end-workout'
+import { useHasScene } from '@/hooks/use-scene'
 import { playerViewStore, setPlayerOpen } from '@/stores/player-view-store'
 import { runningWorkout, useWorkout, useWorkoutStore } from '@/stores/workout-store'
 
@@ -29,7 +29,7 @@ function OpenSheet(): ReactElement | null {
 function Player({ navigation }: Pick<ScreenProps<'Player'>, 'navigation'>): ReactElement {
   const endWorkout = useEndWorkout()
   const logId = useWorkout(workout => workout.id)
-  const isInterval = useWorkout(({ timer }) => timer !== undefined && isIntervalRun(timer))
+  const isInterval = useHasScene()
   const isLeft = useWasLeft()
   const listOverTimer = useStore(playerViewStore, view => view.listOverTimer) ?? isLeft
 
