@@ -6,7 +6,7 @@ import { join } from 'node:path'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 
 import { mediaFiles } from '../db/schema'
-import { installBundle } from '../modules/content/bundled'
+import { installBundle, loadBundle } from '../modules/content/bundled'
 import { sweep } from '../sweep'
 import { DAY, folderWith, listen, STAFF, startBackend } from '../testing/backend'
 import { PRESS, sampleBundle, samplePlan, SQUAT } from '../testing/samples'
@@ -88,9 +88,10 @@ describe('publish', () => {
   it('reads files the same however they were saved or typed', async () => {
     const { publish } = await startAsEditor()
     await publish({ 'plans/short-plan.yaml': PLAN, 'articles/cafe.md': ARTICLE, 'articles/cup.png': PICTURE })
+    const typed = PLAN.replace('build_muscle', 'Build muscle').replace('90', '"90"')
     const asWindows = text => `\uFEFF${text.normalize('NFD').replaceAll('\n', '\r\n')}`
     const output = await publish({
-      'Plans/Short Plan.YML': asWindows(`${PLAN.replace('build_muscle', 'Build muscle').replace('90', '"90"')}phases:\n`),
+      'Plans/Short Plan.YML': asWindows(`${typed}phases:\n`),
       'articles/cafe.md': asWindows(ARTICLE.replace('title', 'Title')),
       'articles/cup.png': PICTURE,
       'Plans/Thumbs.db': '',
@@ -129,6 +130,15 @@ describe('publish', () => {
       .toThrow(fault)
     expect(await changes()).toMatchObject({ plans: [], exercises: [] })
     expect(await db.$count(mediaFiles)).toBe(0)
+  })
+
+  it('takes the manual’s examples', async () => {
+    const { publish, context } = await startAsEditor()
+    await installBundle(context, await loadBundle())
+    const manual = readFileSync(new URL('../../../../docs/publishing.md', import.meta.url), 'utf8')
+    const [plan, article] = [...manual.matchAll(/```(?:yaml|markdown)\n(.*?)```/gs)].map(([, text]) => text)
+    const pictures = { 'articles/racks.jpg': PICTURE, 'articles/corner.jpg': PICTURE }
+    expect(await publish({ 'plans/a.yaml': plan, 'articles/a.md': article, ...pictures })).toContain('Published')
   })
 
   it('only checks with --check', async () => {
