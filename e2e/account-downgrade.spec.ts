@@ -86,6 +86,7 @@ test('a workout that has started can be finished after the trial ends, and loggi
 
   await openTab(page, 'My Plans')
   await choosePlanOption(page, 'Own', 'Activate')
+  await button(page, 'Switch plan').click()
   await startNextSession(page)
   await logSet(page, 'Back squat set 1', { weight: '50', reps: '10' })
   await finishWorkout(page)

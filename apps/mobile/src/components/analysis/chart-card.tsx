@@ -35,10 +35,10 @@ export function ChartCard({ title, figure, caption, summary, children }: ChartCa
     <Card role="group" aria-label={title} style={{ gap: SPACE.xs }}>
       <Stack gap="none">
         <Text role="heading" aria-level={2} weight="medium">{title}</Text>
-        <Text variant="display" tabular>
-          {figure}
-          <Text variant="small" color="secondary">{` ${caption}`}</Text>
-        </Text>
+        <Row gap="none" align="baseline" wrap>
+          <Text variant="display" tabular>{`${figure} `}</Text>
+          <Text variant="small" color="secondary">{caption}</Text>
+        </Row>
         <Text variant="small" color="secondary">{summary}</Text>
       </Stack>
       {children}

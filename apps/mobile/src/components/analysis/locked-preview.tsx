@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
 
 /** Shows made-up figures under the blur, so that nothing of the user's is on screen on the free tier. */
 export function LockedPreview({ needsCheck, onUpgrade }: { needsCheck: boolean, onUpgrade: () => void }): ReactElement {
-  const { isDark } = useTheme()
+  const { colors, isDark } = useTheme()
   const sampleRef = useRef<View>(null)
   const todayMs = Date.parse(`${useWallClock(localDate)}T12:00`)
   const days = SAMPLE_WORKOUTS.map((workouts, weeksAgo) => (
@@ -47,7 +47,7 @@ export function LockedPreview({ needsCheck, onUpgrade }: { needsCheck: boolean, 
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <Card style={styles.offer}>
+      <Card style={[styles.offer, { borderWidth: 1, borderColor: colors.border }]}>
         <Icon name={needsCheck ? 'cloud-offline-outline' : 'lock-closed'} size={28} color="secondary" />
         <Stack gap="xs">
           <Text role="heading" aria-level={2} variant="large" center>
@@ -56,7 +56,7 @@ export function LockedPreview({ needsCheck, onUpgrade }: { needsCheck: boolean, 
           <Text variant="small" color="secondary" center>
             {needsCheck
               ? 'Go online to confirm Premium, and your charts return.'
-              : 'Premium charts your training and body values. These are samples; your own data is kept for you.'}
+              : 'These charts are samples. Premium shows your own training and body values.'}
           </Text>
         </Stack>
         <Button label={needsCheck ? 'Check now' : 'Upgrade'} style={{ alignSelf: 'stretch' }} onPress={onUpgrade} />

@@ -62,12 +62,15 @@ function Offers({ reason, onDone }: { reason: string, onDone: () => void }): Rea
   }
 
   const footer = chosen && (
-    <Button
-      label={`Subscribe for ${priceOf(chosen)}`}
-      busy={buying.isPending}
-      disabled={busy}
-      onPress={() => buying.mutate(billing => billing.purchase(chosen.productId), { onSuccess: afterPurchase })}
-    />
+    <>
+      <Button
+        label={`Subscribe for ${priceOf(chosen)}`}
+        busy={buying.isPending}
+        disabled={busy}
+        onPress={() => buying.mutate(billing => billing.purchase(chosen.productId), { onSuccess: afterPurchase })}
+      />
+      <Text variant="caption" color="secondary" center maxScale={1.3}>No money is charged in this version.</Text>
+    </>
   )
   return (
     <Screen title="Go Premium" back footer={footer}>
@@ -89,7 +92,6 @@ function Offers({ reason, onDone }: { reason: string, onDone: () => void }): Rea
           action={{ label: 'Try again', onPress: () => void offers.refetch() }}
         />
       )}
-      <Text variant="small" color="secondary" center>No money is charged in this version.</Text>
       <Button
         label="Restore purchases"
         variant="link"
