@@ -52,6 +52,9 @@ export async function migrate(database: SQLiteDatabase): Promise<void> {
   const version = (await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0
   if (version > MIGRATIONS.length)
     throw new Error('Your data was saved by a newer version of the app. Update the app to open it.')
+  // Plans and logs are several kilobytes each. With the default 4 KB pages, storage calls dominate a restore.
+  if (version === 0)
+    await database.execAsync('PRAGMA page_size = 32768')
   for (const [index, statements] of MIGRATIONS.entries()) {
     if (index >= version)
       await database.withTransactionAsync(() => database.execAsync(`${statements} PRAGMA user_version = ${index + 1}`))
