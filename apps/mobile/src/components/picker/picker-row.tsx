@@ -1,4 +1,5 @@
 import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '@workout-plan/core/model/labels'
+import { useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { ExerciseThumb } from '@/components/exercise/exercise-thumb'
@@ -20,6 +21,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.xl,
   },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.sm, paddingRight: 0 },
+  unseen: { opacity: 0 },
   words: { flex: 1 },
   place: {
     width: TOUCH_SIZE,
@@ -40,6 +42,8 @@ interface PickerRowProps {
 
 export function PickerRow({ exercise, place, onToggle, onOpen }: PickerRowProps): ReactElement {
   const { colors } = useTheme()
+  // A row is reused at each keystroke. Its words show first, and the picture and button follow.
+  const settled = useDeferredValue(exercise)
   const facts = `${MUSCLE_LABELS[exercise.muscleGroup]} · ${EQUIPMENT_LABELS[exercise.equipment]}`
   return (
     <View style={[styles.row, !!place && { backgroundColor: colors.accentTint }]}>
@@ -57,17 +61,17 @@ export function PickerRow({ exercise, place, onToggle, onOpen }: PickerRowProps)
                 <Text weight="bold" color="onFill" maxScale={1.3}>{place}</Text>
               </View>
             )
-          : <ExerciseThumb exercise={exercise} />}
+          : <View style={settled !== exercise && styles.unseen}><ExerciseThumb exercise={settled} /></View>}
         <View style={styles.words}>
           <Text weight="medium">{exercise.name}</Text>
           <Text variant="small" color="secondary">{facts}</Text>
         </View>
       </Tappable>
       <IconButton
-        label={`About ${exercise.name}`}
+        label={`About ${settled.name}`}
         icon="information-circle-outline"
         color="secondary"
-        onPress={() => onOpen(exercise)}
+        onPress={() => onOpen(settled)}
       />
     </View>
   )
