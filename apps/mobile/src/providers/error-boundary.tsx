@@ -3,6 +3,7 @@ import { Component } from 'react'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Screen } from '@/components/ui/screen'
 import { reportError } from '@/lib/crash-reports'
+import { setPlayerOpen } from '@/stores/player-view-store'
 
 import type { ReactNode } from 'react'
 
@@ -20,6 +21,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boole
 
   componentDidCatch(error: unknown): void {
     reportError(error)
+    // If the player is what failed, it must not reopen by itself.
+    setPlayerOpen(false)
   }
 
   render(): ReactNode {
