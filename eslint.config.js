@@ -7,6 +7,17 @@ import 'core-js/actual/object/group-by.js'
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts']
 
+const NOT_ON_HERMES = [
+  ...['toSorted', 'toReversed', 'toSpliced', 'union', 'intersection', 'symmetricDifference', 'isSubsetOf']
+    .map(property => ({ property })),
+  ...['Segmenter', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'DisplayNames', 'DurationFormat', 'Locale']
+    .map(property => ({ object: 'Intl', property })),
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+]
+const BROWSER_GLOBALS = ['document', 'location', 'navigator', 'localStorage', 'crypto', 'getComputedStyle', 'Iterator']
+
 export default antfu(
   {
     typescript: true,
@@ -73,6 +84,15 @@ export default antfu(
         ].join(),
         message: 'Core has no clock: take the time as a parameter.',
       }],
+    },
+  },
+  {
+    // The types describe a browser, and Jest runs on Node, so nothing else would notice.
+    files: ['apps/mobile/src/**/*.{ts,tsx}', 'packages/core/src/**/*.ts'],
+    ignores: [...TESTS, '**/testing/**', '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS.map(name => ({ name, message: 'A phone lacks it.' }))],
+      'no-restricted-properties': ['error', ...NOT_ON_HERMES.map(use => ({ ...use, message: 'Hermes may lack it.' }))],
     },
   },
   {

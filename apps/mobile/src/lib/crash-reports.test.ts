@@ -1,5 +1,4 @@
 const mockFirebase = {
-  apps: [],
   uncaught: jest.fn(),
   getCrashlytics: jest.fn(() => {
     ErrorUtils.setGlobalHandler(mockFirebase.uncaught)
@@ -9,13 +8,15 @@ const mockFirebase = {
   setUserId: jest.fn(),
 }
 
-jest.mock('@react-native-firebase/app', () => ({ getApps: () => mockFirebase.apps }))
-jest.mock('@react-native-firebase/crashlytics', () => mockFirebase)
-
-function launch(apps) {
+function launch({ linked }) {
   jest.clearAllMocks()
   jest.resetModules()
-  mockFirebase.apps = apps
+  jest.spyOn(jest.requireActual('react-native').TurboModuleRegistry, 'get').mockReturnValue(linked ? {} : null)
+  jest.doMock('@react-native-firebase/crashlytics', () => {
+    if (!linked)
+      throw new Error('Native module not found')
+    return mockFirebase
+  })
   return jest.requireActual('./crash-reports')
 }
 
@@ -27,7 +28,7 @@ function failedQuery() {
 }
 
 it('does nothing in a build without the Firebase config files', () => {
-  const { reportError, setCrashUser } = launch([])
+  const { reportError, setCrashUser } = launch({ linked: false })
   setCrashUser('user-1')
   reportError(new Error('lost'))
   for (const call of ['getCrashlytics', 'setUserId', 'recordError'])
@@ -35,14 +36,14 @@ it('does nothing in a build without the Firebase config files', () => {
 })
 
 it('tags reports with the user until sign-out', () => {
-  const { setCrashUser } = launch([{}])
+  const { setCrashUser } = launch({ linked: true })
   setCrashUser('user-1')
   setCrashUser(undefined)
   expect(mockFirebase.setUserId.mock.calls).toEqual([['instance', 'user-1'], ['instance', '']])
 })
 
 it('sends the kind and the place of an error, and none of its data', () => {
-  const { reportError } = launch([{}])
+  const { reportError } = launch({ linked: true })
   reportError(failedQuery())
   reportError('weight 83.4')
   const [sent, thrownText] = mockFirebase.recordError.mock.calls.map(([, error]) => error)
@@ -53,7 +54,7 @@ it('sends the kind and the place of an error, and none of its data', () => {
 
 it('treats an uncaught error the same way in a release build', () => {
   const development = jest.replaceProperty(globalThis, '__DEV__', false)
-  launch([{}])
+  launch({ linked: true })
   ErrorUtils.getGlobalHandler()(failedQuery(), true)
   development.restore()
   const [sent, isFatal] = mockFirebase.uncaught.mock.calls[0]

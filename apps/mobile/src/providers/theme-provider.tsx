@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 
 import { PALETTES } from '@/config/tokens'
 import { ThemeContext } from '@/hooks/use-theme'
+import { setSystemTheme } from '@/lib/system-theme'
 import { useTextScale } from '@/lib/text-scale'
 import { themeStore } from '@/stores/theme-store'
 
@@ -17,6 +18,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const textScale = Math.min(useTextScale(), 2)
   const isDark = (choice === 'system' ? system : choice) === 'dark'
   const colors = isDark ? PALETTES.dark : PALETTES.light
+  useEffect(() => setSystemTheme(choice), [choice])
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors])
   return (
     <ThemeContext value={{ colors, isDark, textScale, largeText: textScale >= 1.3 }}>

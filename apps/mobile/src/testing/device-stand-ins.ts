@@ -24,5 +24,3 @@ jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }))
 
 jest.mock('react-native-safe-area-context', () =>
   jest.requireActual('react-native-safe-area-context/jest/mock').default)
-jest.mock('@react-native-firebase/app', () => ({ getApps: () => [] }))
-jest.mock('@react-native-firebase/crashlytics', () => ({}))

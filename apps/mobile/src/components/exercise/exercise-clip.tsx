@@ -46,7 +46,8 @@ function Loop({ source, name, onRetry }: { source: string, name: string, onRetry
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false })
   const [paused, setPaused] = useState(false)
   useEffect(() => {
-    if (status === 'readyToPlay' && !paused)
+    // A stored clip can be ready before the listener is attached.
+    if ([status, player.status].includes('readyToPlay') && !paused)
       player.play()
   }, [player, status, paused])
 

@@ -12,6 +12,7 @@ const RADIUS = 47
 const ARC = `A${RADIUS} ${RADIUS} 0 0 1`
 const MOST_SEGMENTS = 60
 const LARGEST = 520
+const LINE = 1.25
 
 const styles = StyleSheet.create({
   room: { flex: 1, minHeight: 0, alignItems: 'center', justifyContent: 'center' },
@@ -52,8 +53,14 @@ export function Dial({ word, figures, caption, total, left, children }: DialProp
   const [size, setSize] = useState(0)
   const count = Math.min(MOST_SEGMENTS, total)
   const spent = count - Math.ceil(count * Math.max(0, left) / total)
-  const type = (share: number, lineShare = share * 1.25): TextStyle =>
-    ({ color: colors.text, fontFamily: FONTS.bold, fontSize: size * share, lineHeight: size * lineShare })
+  // iOS takes a tight line height off the top of the text, so margins set the spacing.
+  const type = (share: number, lineShare = share * LINE): TextStyle => ({
+    color: colors.text,
+    fontFamily: FONTS.bold,
+    fontSize: size * share,
+    lineHeight: size * share * LINE,
+    marginVertical: size * (lineShare - share * LINE) / 2,
+  })
   const figuresShare = Math.min(0.52, 1.24 / figures.length)
   return (
     <View

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { StatusBar } from 'expo-status-bar'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -27,11 +28,13 @@ export function useStageRoom(): 'roomy' | 'tight' {
 export function Stage({ tone, children }: { tone: StageTone, children: ReactNode }): ReactElement {
   const theme = useTheme()
   const insets = useSafeAreaInsets()
+  // It stays mounted under a guide, which needs the theme's status bar.
+  const isOnTop = useIsFocused()
   const colors = STAGE_TONES[tone]
   const frame = { paddingTop: insets.top + SPACE.sm, paddingBottom: insets.bottom + SPACE.lg }
   return (
     <ThemeContext value={{ ...theme, colors }}>
-      <StatusBar style={tone === 'leadIn' ? 'dark' : 'light'} />
+      {isOnTop && <StatusBar style={tone === 'leadIn' ? 'dark' : 'light'} />}
       <View style={[styles.fill, frame, { backgroundColor: colors.background }]}>
         <View style={styles.column}>{children}</View>
       </View>

@@ -19,7 +19,8 @@ export const grid = StyleSheet.create({
   // Large text leaves no room beside the inputs, so the set's number and last time get a line above them.
   wrapped: { flexWrap: 'wrap' },
   ownLine: { flexBasis: '100%' },
-  lead: { flexGrow: 3.5, flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  // On a phone a minimum width adds to the flex basis, which would shift the inputs off their headings.
+  lead: { flexGrow: 3.5, flexBasis: 0, minWidth: 0, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   load: { flexGrow: 2, flexBasis: 0 },
   count: { flexGrow: 1.65, flexBasis: 0 },
   number: { minWidth: 26, flexShrink: 0 },

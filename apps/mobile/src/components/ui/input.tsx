@@ -1,4 +1,5 @@
-import { StyleSheet, TextInput } from 'react-native'
+import { useEffect } from 'react'
+import { AccessibilityInfo, Platform, StyleSheet, TextInput } from 'react-native'
 
 import { RADIUS, SPACE, TOUCH_SIZE } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
@@ -16,6 +17,16 @@ const styles = StyleSheet.create({
   box: { borderRadius: RADIUS.lg, borderWidth: 1 },
   number: { textAlign: 'center', paddingHorizontal: SPACE.xs, fontVariant: ['tabular-nums'] },
   search: { flex: 1, paddingHorizontal: 0, backgroundColor: 'transparent', outlineStyle: 'solid', outlineWidth: 0 },
+})
+
+// With a line height, iOS sets the text of a one-line field too low.
+const ONE_LINE = Platform.select({ ios: { lineHeight: undefined } })
+
+const NUMBER_PAD = Platform.select<TextInputProps>({
+  // The number pads have no return key. This puts Done above them.
+  ios: { enterKeyHint: 'done' },
+  // A centred one-line field keeps a drag that starts on it from scrolling the list.
+  android: { multiline: true, submitBehavior: 'blurAndSubmit', textAlignVertical: 'center' },
 })
 
 export interface InputProps extends TextInputProps {
@@ -36,7 +47,7 @@ export function Input({ label, invalid, style, ...rest }: InputProps): ReactElem
       placeholderTextColor={colors.muted}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
-      style={[typeStyle('body'), styles.input, styles.box, paint, style]}
+      style={[typeStyle('body'), styles.input, styles.box, paint, style, !rest.multiline && ONE_LINE]}
       {...rest}
     />
   )
@@ -49,11 +60,22 @@ export interface NumberInputProps extends InputProps {
 /** Holds text, so that "62," survives typing; read it with core's `readNumber` or `readWeight`. */
 export function NumberInput({ decimal, style, ...rest }: NumberInputProps): ReactElement {
   return (
-    <Input inputMode={decimal ? 'decimal' : 'numeric'} selectTextOnFocus style={[styles.number, style]} {...rest} />
+    <Input
+      inputMode={decimal ? 'decimal' : 'numeric'}
+      selectTextOnFocus
+      style={[styles.number, style]}
+      {...NUMBER_PAD}
+      {...rest}
+    />
   )
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  // On a phone the role alone announces nothing.
+  useEffect(() => {
+    if (message)
+      AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
   return message ? <Text role="alert" variant="small" color="danger">{message}</Text> : null
 }
 

@@ -12,7 +12,7 @@ export function Skeleton({ heights }: { heights: readonly number[] }): ReactElem
   const { colors } = useTheme()
   const blocks = heights.map((height, place) => ({ height, place }))
   return (
-    <Stack role="progressbar" aria-label="Loading">
+    <Stack accessible role="progressbar" aria-label="Loading">
       {blocks.map(({ height, place }) => (
         <View key={place} style={{ height, borderRadius: RADIUS.xl, backgroundColor: colors.input, opacity: 0.6 }} />
       ))}

@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native'
+import { Platform, Pressable } from 'react-native'
 
 import { TOUCH_SIZE } from '@/config/tokens'
 import { pressHaptic } from '@/lib/haptics'
@@ -17,7 +17,8 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 export function Tappable({ label, onPress, role = 'button', disabled, style, ...rest }: TappableProps): ReactElement {
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would not say that it can be pressed.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={disabled}
       onPress={() => {

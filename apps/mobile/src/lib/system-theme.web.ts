@@ -1,0 +1,1 @@
+export function setSystemTheme(_choice: string): void {}
