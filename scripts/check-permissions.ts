@@ -78,7 +78,7 @@ try {
   runExpo(['prebuild', project, '--no-install'], { CI: '1' })
 
   for (const request of new Set([...await androidRequests(project), ...iosRequests(project)])) {
-    console.log(`${request}: ${ALLOWED[request] ?? 'NOT ALLOWED. Remove it in app.config.ts, or give its reason here.'}`)
+    console.log(`${request}: ${ALLOWED[request] ?? 'NOT ALLOWED. Block it in app.config.ts, or list its reason.'}`)
     if (!ALLOWED[request])
       process.exitCode = 1
   }

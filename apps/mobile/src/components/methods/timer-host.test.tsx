@@ -139,6 +139,17 @@ describe('under lock', () => {
     expect(silentLoop().setActiveForLockScreen).toHaveBeenCalledTimes(isAndroid ? 1 : 0)
   })
 
+  it('takes up the loop again that iOS paused, and leaves a pause on Android’s lock screen alone', async () => {
+    await begin([TABATA], START)
+    const loop = silentLoop()
+    for (const notice of [() => loop.listeners.forEach(listener => listener()), () => moveTo('active')]) {
+      loop.pause()
+      await notice()
+      await pass(0)
+      expect(loop.playing).toBe(!isAndroid)
+    }
+  })
+
   it('notifies of the end of a rest, and cancels that on return with the right time left', async () => {
     await begin([lift('Bench')], tick('Bench'))
     await moveTo('background')

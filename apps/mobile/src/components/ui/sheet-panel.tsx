@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { COLUMN, RADIUS, SPACE, TOUCH_SIZE } from '@/config/tokens'
+import { useFormScroll } from '@/hooks/use-covered-field'
 import { useTheme } from '@/hooks/use-theme'
 
 import { IconButton } from './button'
@@ -49,6 +50,7 @@ function Handle(): ReactElement {
 export function SheetPanel({ title, onClose, actions, children }: SheetProps): ReactElement {
   const { colors, largeText } = useTheme()
   const insets = useSafeAreaInsets()
+  const scrollRef = useFormScroll()
   return (
     <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
@@ -66,6 +68,7 @@ export function SheetPanel({ title, onClose, actions, children }: SheetProps): R
               accessibilityLabel={null}
             >
               <BottomSheetScrollView
+                ref={scrollRef}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, { paddingBottom: SPACE.lg + insets.bottom }]}
               >

@@ -1,5 +1,5 @@
 import { createAudioPlayer } from 'expo-audio'
-import { Platform } from 'react-native'
+import { AppState, Platform } from 'react-native'
 
 import silence from '../../../assets/sounds/silence.wav'
 import { reportError } from '../crash-reports'
@@ -22,13 +22,23 @@ function silentLoop(): AudioPlayer {
   return loop
 }
 
+/** iOS pauses the loop when headphones come off, and for a call, during which it refuses to play. */
+function resume(player: AudioPlayer): void {
+  if (Platform.OS === 'ios' && !player.playing)
+    mixWithMusic().then(() => holds.size > 0 && player.play()).catch(() => {})
+}
+
 /**
  * Loops silence beside the user's music, which keeps the app running between cues under lock.
  * Android stops JavaScript's timers there, so the track's status events are passed on as a pulse.
  */
 export function keepRunningUnderLock(expectedMs: number, onPulse: () => void): () => void {
   const player = silentLoop()
-  const pulse = player.addListener('playbackStatusUpdate', onPulse)
+  const pulse = player.addListener('playbackStatusUpdate', () => {
+    onPulse()
+    resume(player)
+  })
+  const appState = AppState.addEventListener('change', () => resume(player))
   // On iOS this would take the lock screen's controls away from the music.
   const showsOnLockScreen = Platform.OS === 'android' && expectedMs > ANDROID_GRACE_MS
   holds.add(pulse)
@@ -41,6 +51,7 @@ export function keepRunningUnderLock(expectedMs: number, onPulse: () => void): (
   }).catch(reportError)
   return () => {
     pulse.remove()
+    appState.remove()
     holds.delete(pulse)
     if (showsOnLockScreen)
       player.setActiveForLockScreen(false)

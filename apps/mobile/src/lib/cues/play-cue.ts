@@ -1,5 +1,6 @@
 import * as Haptics from 'expo-haptics'
 import * as Speech from 'expo-speech'
+import { Platform } from 'react-native'
 
 import { reportError } from '../crash-reports'
 import { mixWithMusic, playSound } from './sounds'
@@ -26,7 +27,8 @@ const VIBRATIONS: Record<Signal, () => Promise<void>> = {
 /** The voice queues its sentences, so one that is out of date is stopped first. */
 async function say(words: string): Promise<void> {
   await Speech.stop()
-  Speech.speak(words, { language: 'en-GB' })
+  // On Android the library takes the whole tag for a language, and an unknown one gets the phone's own voice.
+  Speech.speak(words, { language: Platform.OS === 'android' ? 'en' : 'en-GB' })
 }
 
 async function playAloud({ signal, words }: Cue): Promise<void> {

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button'
 import { FieldError } from '@/components/ui/input'
 import { Screen } from '@/components/ui/screen'
 import { Segmented } from '@/components/ui/segmented'
+import { useFormScroll } from '@/hooks/use-covered-field'
 import { useQuickStart } from '@/hooks/use-quick-start'
 import { useStartWorkout } from '@/hooks/use-start-workout'
 import { cueSettingsStore } from '@/stores/cue-settings-store'
@@ -24,6 +25,7 @@ export function QuickTimerScreen({ route, navigation }: ScreenProps<'QuickTimer'
   const method = route.params?.method === 'hiit' ? 'hiit' : 'tabata'
   const form = useQuickStart(method)
   const start = useStartWorkout()
+  const scrollRef = useFormScroll()
   const session = quickSession(form.quick)
   const [problem] = Object.values(form.errors)
   const footer = (
@@ -38,7 +40,13 @@ export function QuickTimerScreen({ route, navigation }: ScreenProps<'QuickTimer'
     </>
   )
   return (
-    <Screen back title="Quick timer" actions={<MethodGuideButton method={method} />} footer={footer}>
+    <Screen
+      back
+      title="Quick timer"
+      actions={<MethodGuideButton method={method} />}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
       <Segmented<IntervalMethod>
         label="Method"
         options={OPTIONS}
