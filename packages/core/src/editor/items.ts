@@ -10,7 +10,7 @@ import type { DraftItem, NewId } from './draft'
 
 type Items = readonly DraftItem[]
 
-export function blockOf(items: Items, itemId: string): Block | undefined {
+function blockOf(items: Items, itemId: string): Block | undefined {
   return blocksOf(items).find(block => block.items.some(item => item.id === itemId))
 }
 
