@@ -9,6 +9,9 @@ import { blockOf, expectDial, heard, listen, openSession, savedLog } from './sup
 import type { Page } from '@playwright/test'
 import type { WorkoutLog } from '@workout-plan/core/workout/log-schema'
 
+/** The rest bar follows a tick by a frame, which a held clock has to be given. */
+const FRAMES_MS = 100
+
 function rows({ sets }: WorkoutLog) {
   return sets.map(({ exerciseId, tier, weightKg, reps, durationSec }) =>
     [exerciseId, tier, weightKg && `${weightKg} kg`, reps, durationSec && `${durationSec} s`].filter(Boolean).join(' '))
@@ -33,7 +36,8 @@ test.describe('each method plays through to its log', { tag: '@methods' }, () =>
   test('classic: sets with a rest after each but the last', async ({ page, user }) => {
     await openSession(page, user, blockOf('classic', ['back-squat'], { sets: 2 }))
     await logSet(page, 'Back squat set 1', { weight: '60', reps: '10' })
-    await page.clock.fastForward(60_000)
+    await page.clock.runFor(FRAMES_MS)
+    await page.clock.fastForward(60_000 - FRAMES_MS)
     await expectRest(page, /0:30/)
     await page.clock.runFor(30_000)
     await expect(restBar(page)).toBeHidden()
@@ -49,6 +53,7 @@ test.describe('each method plays through to its log', { tag: '@methods' }, () =>
     await logSet(page, 'Dumbbell curl set 1', { weight: '12' })
     await expect(restBar(page)).toBeHidden()
     await logSet(page, 'Triceps pushdown set 1', { weight: '25' })
+    await page.clock.runFor(FRAMES_MS)
     await expectRest(page, /1:30/)
     await page.clock.runFor(90_000)
     expect(await heard(page)).toContain('Rest over. Next: Dumbbell curl.')

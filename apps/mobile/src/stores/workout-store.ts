@@ -13,7 +13,7 @@ import type { Basis, Moment, Workout } from '@workout-plan/core/workout/workout'
 
 interface WorkoutState {
   workout?: Workout
-  /** The workout that ended last, for its summary and for views on their way out. */
+  /** The workout that ended last, for its summary. */
   ended?: Workout
 }
 
@@ -30,11 +30,26 @@ function load(userId: string | null): WorkoutState {
 
 export const useWorkoutStore = create<WorkoutState>(() => load(signedInStore.getState()))
 
-signedInStore.subscribe(userId => useWorkoutStore.setState(load(userId), true))
+/** What the views show. It keeps a workout that has ended, for the views that are on their way out. */
+const useShown = create(() => ({ workout: runningWorkout() }))
 
-/** For views that are mounted only while a workout runs. */
+function show(): void {
+  useShown.setState(shown => ({ workout: runningWorkout() ?? shown.workout }))
+}
+
+signedInStore.subscribe((userId) => {
+  useWorkoutStore.setState(load(userId), true)
+  show()
+})
+
+/** For views that are mounted only while a workout runs. After a tick they follow one frame behind. */
 export function useWorkout<Slice>(select: (workout: Workout) => Slice): Slice {
-  return useWorkoutStore(({ workout, ended }) => select((workout ?? ended)!))
+  return useShown(({ workout }) => select(workout!))
+}
+
+/** Answers in the tick's own frame, which has nothing else to render. */
+export function useIsTicked(key: string): boolean {
+  return useWorkoutStore(({ workout, ended }) => (workout ?? ended)?.done[key] !== undefined)
 }
 
 export function runningWorkout(): Workout | undefined {
@@ -69,17 +84,23 @@ export function dispatchWorkout(action: WorkoutAction): boolean {
   const workout = reduceWorkout(before, action, currentMoment())
   const stored = workout === before || store(workout)
   // Time passes whether or not it can be written down; the stored timer still leads to the same phase.
-  if (workout !== before && (stored || action.type === 'advance'))
-    useWorkoutStore.setState({ workout })
+  if (workout === before || (!stored && action.type !== 'advance'))
+    return stored
+  useWorkoutStore.setState({ workout })
+  if (action.type === 'tick')
+    requestAnimationFrame(() => requestAnimationFrame(show))
+  else
+    show()
   return stored
 }
 
 /** Does nothing where one is running already. */
 export function openWorkout(workout: Workout): boolean {
-  const opened = !runningWorkout() && store(workout)
-  if (opened)
-    useWorkoutStore.setState({ workout })
-  return opened
+  if (runningWorkout() || !store(workout))
+    return false
+  useWorkoutStore.setState({ workout })
+  show()
+  return true
 }
 
 export function closeWorkout(id: string): void {

@@ -12,9 +12,11 @@ import { ProgressBar } from '@/components/ui/progress-bar'
 import { Tappable } from '@/components/ui/tappable'
 import { Text } from '@/components/ui/text'
 import { useAccess } from '@/hooks/use-access'
+import { useReadyToStart } from '@/hooks/use-briefings'
 import { usePlanMenu } from '@/hooks/use-plan-menu'
 import { useStartSession } from '@/hooks/use-start-session'
 import { choose } from '@/stores/dialog-store'
+import { useWorkoutStore } from '@/stores/workout-store'
 
 import { NextSession } from './next-session'
 
@@ -48,6 +50,9 @@ export function ActivePlanCard({ active, next, due }: ActivePlanCardProps): Reac
   const [chosenId, setChosenId] = useState<string>()
   const sessions = sessionsThisWeek(active)
   const session = sessions.find(({ id }) => id === chosenId) ?? next
+  useReadyToStart(session.items)
+  const verb = useWorkoutStore(({ workout }) =>
+    workout?.planId === active.snapshot.id && workout.sessionId === session.id ? 'Resume' : 'Start')
   const { done, total, place } = progressOf(active)
   const phase = currentPhase(active)
   const locked = active.source === 'catalogue' && !allows({ to: 'useExpertPlan', plan: active.snapshot })
@@ -79,8 +84,8 @@ export function ActivePlanCard({ active, next, due }: ActivePlanCardProps): Reac
         />
         {locked && <Text variant="small" color="warning">This plan needs Premium. Your progress is kept.</Text>}
         <Button
-          label="Start"
-          aria-label={`Start ${session.name}`}
+          label={verb}
+          aria-label={`${verb} ${session.name}`}
           icon={locked ? 'lock-closed' : 'play'}
           onPress={() => start(active, session)}
         />

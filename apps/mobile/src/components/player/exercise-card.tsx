@@ -4,7 +4,6 @@ import { firstOpenOf, isDone, roundsOfSet } from '@workout-plan/core/workout/pro
 import { warmUpFor } from '@workout-plan/core/workout/rearrange'
 import { fieldsOf } from '@workout-plan/core/workout/set-fields'
 import { exerciseOf } from '@workout-plan/core/workout/workout'
-import { useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 
@@ -51,7 +50,7 @@ function logPacedSet(item: WorkoutItem, reps: number, gym: Gym): void {
 
 function CardActions({ item, gym, name }: ExerciseCardProps & { name: string }): ReactElement {
   const itemId = item.id
-  const offersWarmUp = useDeferredValue(useWorkout(workout => warmUpFor(workout, item, gym).length > 0))
+  const offersWarmUp = useWorkout(workout => warmUpFor(workout, item, gym).length > 0)
   const pill = { small: true, variant: 'ghost', style: styles.action } as const
   const rest = item.restSec > 0 ? formatDuration(item.restSec) : 'No rest'
 

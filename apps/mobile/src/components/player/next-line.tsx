@@ -1,6 +1,5 @@
 import { nextEffort } from '@workout-plan/core/workout/progress'
 import { effortInWords } from '@workout-plan/core/workout/wording'
-import { useDeferredValue } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 
 import { Row } from '@/components/ui/layout'
@@ -16,10 +15,10 @@ const TARGET = { flexShrink: 0, maxWidth: '50%' } as const
 /** Says what comes next on one line. A long name gives way to the weight and reps. */
 export function NextLine({ color, withTarget }: { color: ColorName, withTarget?: boolean }): ReactElement {
   const unit = useUnit()
-  const next = useDeferredValue(useWorkout(useShallow((workout) => {
+  const next = useWorkout(useShallow((workout) => {
     const effort = nextEffort(workout)
     return effort && effortInWords(workout, effort, unit)
-  })))
+  }))
   const line = { variant: 'small', maxScale: 1.2, numberOfLines: 1 } as const
   return (
     <Row justify="space-between">

@@ -1,5 +1,4 @@
 import { tallyOf } from '@workout-plan/core/workout/progress'
-import { useDeferredValue } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 
 import { Button, IconButton } from '@/components/ui/button'
@@ -16,7 +15,7 @@ const DETAIL = { variant: 'small', color: 'secondary', maxScale: 1.15, numberOfL
 
 export function PlayerBar({ onMinimise, onFinish }: { onMinimise: () => void, onFinish: () => void }): ReactElement {
   const name = useWorkout(workout => workout.sessionName)
-  const { done, total } = useDeferredValue(useWorkout(useShallow(tallyOf)))
+  const { done, total } = useWorkout(useShallow(tallyOf))
   return (
     <Stack gap="sm">
       <Row gap="md">

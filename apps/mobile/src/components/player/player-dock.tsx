@@ -1,6 +1,5 @@
 import { lastEffortAtMs } from '@workout-plan/core/workout/finish'
 import { nextEffort, tallyOf } from '@workout-plan/core/workout/progress'
-import { useDeferredValue } from 'react'
 
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -33,11 +32,11 @@ function LeftWorkout({ onEnd }: PlayerDockProps): ReactElement {
   )
 }
 
-/** Sits below the list and not over it, so that it covers no set. It follows a tick by a frame. */
+/** Sits below the list and not over it, so that it covers no set. */
 export function PlayerDock({ onEnd }: PlayerDockProps): ReactElement {
-  const timer = useDeferredValue(useWorkout(workout => workout.timer))
+  const timer = useWorkout(workout => workout.timer)
   const isLeft = useWasLeft()
-  const isOver = useDeferredValue(useWorkout(workout => !nextEffort(workout) && tallyOf(workout).done > 0))
+  const isOver = useWorkout(workout => !nextEffort(workout) && tallyOf(workout).done > 0)
   return (
     <>
       <UnseenRounds />

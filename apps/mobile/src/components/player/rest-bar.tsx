@@ -1,6 +1,5 @@
 import { ADJUST_SEC } from '@workout-plan/core/timer/controls'
 import { isIntervalRun } from '@workout-plan/core/timer/reading'
-import { useDeferredValue } from 'react'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
@@ -69,7 +68,7 @@ function RestControls({ paused }: { paused: boolean }): ReactElement {
 export function RestBar({ timer }: { timer: Timer }): ReactElement {
   const { colors } = useTheme()
   // The keyboard needs the room, and the user is looking at the set anyway.
-  const isTyping = useDeferredValue(useStore(playerViewStore, view => view.editingKey !== undefined))
+  const isTyping = useStore(playerViewStore, view => view.editingKey !== undefined)
   const isInterval = isIntervalRun(timer)
   return (
     <Card role="group" aria-label="Rest timer" style={[styles.bar, { borderWidth: 1, borderColor: colors.accent }]}>

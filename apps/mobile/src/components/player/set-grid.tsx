@@ -30,8 +30,15 @@ export const grid = StyleSheet.create({
 const styles = StyleSheet.create({
   headings: { paddingHorizontal: SPACE.xs },
   input: { fontFamily: FONTS.medium, paddingHorizontal: 0 },
+  edged: { borderWidth: 2 },
   logged: { backgroundColor: 'transparent' },
 })
+
+const TICKS = {
+  open: { fill: 'input', edge: 'input', ink: 'muted' },
+  next: { fill: 'accentTint', edge: 'accent', ink: 'accent' },
+  done: { fill: 'successFill', edge: 'successFill', ink: 'onFill' },
+} as const
 
 export function SetHeadings({ fields }: { fields: readonly SetField[] }): ReactElement {
   const { largeText } = useTheme()
@@ -97,16 +104,16 @@ interface SetTickProps {
 
 export function SetTick({ setName, done, isNext, onPress }: SetTickProps): ReactElement {
   const { colors } = useTheme()
-  const open = isNext ? { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentTint } : undefined
+  const { fill, edge, ink } = TICKS[done ? 'done' : isNext ? 'next' : 'open']
   return (
     <Tappable
       role="checkbox"
       aria-checked={done}
       label={setName}
       onPress={onPress}
-      style={[grid.tick, { backgroundColor: done ? colors.successFill : colors.input }, !done && open]}
+      style={[grid.tick, styles.edged, { backgroundColor: colors[fill], borderColor: colors[edge] }]}
     >
-      <Icon name="checkmark" size={24} color={done ? 'onFill' : isNext ? 'accent' : 'muted'} />
+      <Icon name="checkmark" size={24} color={ink} />
     </Tappable>
   )
 }

@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/button'
 import { FieldError } from '@/components/ui/input'
 import { useTheme } from '@/hooks/use-theme'
 import { showPlayerSheet } from '@/stores/player-view-store'
-import { dispatchWorkout, useWorkout } from '@/stores/workout-store'
+import { dispatchWorkout, useIsTicked, useWorkout } from '@/stores/workout-store'
 
 import { grid, SetInput, SetSteppers, SetTick } from './set-grid'
 import { SetLead } from './set-lead'
@@ -38,6 +38,7 @@ export function SetRow({ item, setIndex, gym }: SetRowProps): ReactElement {
     const facts = { exercise: exerciseOf(workout, logged ?? item), last: lastTimeOf(workout, effort) }
     return { ...facts, ...valuesOf(workout, effort), done: logged !== undefined }
   }))
+  const ticked = useIsTicked(effortKey(effort))
   const inputs = useSetInputs(effort, { loadKg, reps }, gym.unit)
   const { isNext, isEdited, rowRef } = useAttention(effort, inputs.message)
   const fields = fieldsOf(exercise, false, gym)
@@ -45,14 +46,14 @@ export function SetRow({ item, setIndex, gym }: SetRowProps): ReactElement {
   const swappedOut = exercise.id !== item.exerciseId
 
   function toggle(): void {
-    if (done)
+    if (ticked)
       dispatchWorkout({ type: 'untick', refs: [effort] })
     else if (inputs.check())
       tickOff([effort], gym.unit)
   }
 
   return (
-    <View ref={rowRef} collapsable={false} style={[grid.set, done && { backgroundColor: colors.successTint }]}>
+    <View ref={rowRef} collapsable={false} style={[grid.set, ticked && { backgroundColor: colors.successTint }]}>
       <View style={[grid.line, largeText && grid.wrapped]}>
         <SetLead
           effort={effort}
@@ -61,7 +62,7 @@ export function SetRow({ item, setIndex, gym }: SetRowProps): ReactElement {
           detail={describeLastTime(swappedOut ? undefined : last, gym.unit)}
         />
         {fields.map(field => <SetInput key={field.name} field={field} setName={setName} inputs={inputs} done={done} />)}
-        <SetTick setName={setName} done={done} isNext={isNext} onPress={toggle} />
+        <SetTick setName={setName} done={ticked} isNext={isNext} onPress={toggle} />
       </View>
       <FieldError message={inputs.message} />
       {(isNext || isEdited) && (

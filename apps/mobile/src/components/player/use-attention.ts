@@ -1,6 +1,5 @@
 import { effortKey } from '@workout-plan/core/timeline/steps'
 import { nextEffort } from '@workout-plan/core/workout/progress'
-import { useDeferredValue } from 'react'
 import { useStore } from 'zustand'
 
 import { playerViewStore } from '@/stores/player-view-store'
@@ -19,14 +18,13 @@ interface Attention {
   rowRef: RefObject<View | null>
 }
 
-/** Follows a frame behind the workout, so that a tick is painted first. */
 export function useAttention(ref: EffortRef, error: string | undefined): Attention {
   const key = effortKey(ref)
-  const isNext = useDeferredValue(useWorkout((workout) => {
+  const isNext = useWorkout((workout) => {
     const next = nextEffort(workout)
     return next?.itemId === ref.itemId && next.setIndex === ref.setIndex
-  }))
-  const isEdited = useDeferredValue(useStore(playerViewStore, view => view.editingKey === key))
+  })
+  const isEdited = useStore(playerViewStore, view => view.editingKey === key)
   const rowRef = useRevealed(isEdited ? `edited ${error}` : isNext && 'next')
   return { isNext, isEdited, rowRef }
 }

@@ -49,8 +49,10 @@ it('logs what is typed with one press, which buzzes and puts the keyboard away',
   expect([impactAsync.mock.calls.length, dismiss.mock.calls.length]).toEqual([1, 1])
 })
 
-it('renders two rows for a tick, and none while the rest counts down', async () => {
+it('renders one row for a tick, the next a frame later, and none while the rest counts down', async () => {
   press('Bench set 1')
+  expect(renderedRows()).toEqual(['Bench 1'])
+  await act(() => jest.advanceTimersByTimeAsync(50))
   expect(renderedRows()).toEqual(['Bench 1', 'Bench 2'])
   useSetInputs.mockClear()
   await act(() => jest.advanceTimersByTimeAsync(10_000))
