@@ -89,9 +89,11 @@ describe('the bundled content', () => {
 
     const { articles } = newsReplySchema.parse((await member.call('GET', '/news')).body)
     expect(articles).toHaveLength(6)
-    for (const { imageUrl } of articles) {
-      const { status, headers } = await fetch(url + imageUrl, { headers: { range: 'bytes=0-9' } })
-      expect([status, headers.get('content-type')]).toEqual([206, 'image/webp'])
+    const paths = [...articles.map(article => article.imageUrl), ...exercises.flatMap(e => [e.videoUrl, e.thumbUrl])]
+    for (const path of paths) {
+      const { status, headers } = await fetch(url + path, { headers: { range: 'bytes=0-9' } })
+      expect([path, status]).toEqual([path, 206])
+      expect(headers.get('content-type')).toMatch(path.endsWith('.mp4') ? /^video\/mp4/ : /^image\//)
       expect(headers.get('cache-control')).toContain('immutable')
     }
   })
