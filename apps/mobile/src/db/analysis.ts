@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, max, sql } from 'drizzle-orm'
+import { and, desc, eq, gt, max, sql } from 'drizzle-orm'
 
 import { loggedExercises, logSummaries } from './schema'
 
@@ -16,10 +16,11 @@ const heaviest = sql<number>`max(${bestKg})`
 
 export async function trainingDays(on: Db): Promise<TrainingDay[]> {
   const { localDate, volumeKg } = logSummaries
-  return on
-    .select({ date: localDate, workouts: count(), volumeKg: sql<number>`total(${volumeKg})` })
-    .from(logSummaries)
-    .groupBy(localDate)
+  // Years of days travel as one JSON value, which is far quicker to hand over and map than a row each.
+  const [row] = await on.values<[string]>(sql`
+    SELECT json_group_array(json_object('date', day, 'workouts', workouts, 'volumeKg', volume))
+    FROM (SELECT ${localDate} day, count(*) workouts, total(${volumeKg}) volume FROM ${logSummaries} GROUP BY day)`)
+  return JSON.parse(row?.[0] ?? '[]') as TrainingDay[]
 }
 
 /** The exercises done with a weight, the most recently trained first. */

@@ -3,7 +3,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest'
 
 import { formatWeight, toKg } from '../units/weight'
 import { volumeKg } from '../workout/totals'
-import { changeOver, readingsIn } from './trend'
+import { changeOver, highest, periodToOpenOn, readingsIn } from './trend'
 import { isoWeekName, sumOf, weeklyTotals } from './weeks'
 
 const day = (date, kg = 0) => ({ date, workouts: 1, volumeKg: kg })
@@ -50,4 +50,12 @@ it('gives the change over the readings of a period', () => {
   expect(changeOver(readingsIn(readings, 'quarter', '2027-01-06'))).toBe(-0.3)
   expect(changeOver(readingsIn(readings, 'all', '2027-01-06'))).toBe(-10.1)
   expect(changeOver(readings.slice(0, 1))).toBeUndefined()
+})
+
+it('dates a best by the day it was first reached, and opens on a period that makes a line', () => {
+  const readings = [['2027-01-05', 100], ['2025-01-01', 90], ['2026-12-01', 100]]
+    .map(([date, value]) => ({ date, value }))
+  expect(highest(readings).date).toBe('2026-12-01')
+  expect([1, 2, 3].map(count => periodToOpenOn(readings.slice(0, count), '2027-01-06')))
+    .toEqual(['quarter', 'all', 'quarter'])
 })

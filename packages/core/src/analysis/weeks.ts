@@ -35,7 +35,7 @@ export function weeklyTotals(days: readonly TrainingDay[], period: Period, today
   const weeks = Array.from({ length: indexOf(today) + 1 }, (_, index) => (
     { date: calendarDateOf(addWeeks(firstMonday, index)), workouts: 0, volumeKg: 0 }
   ))
-  for (const day of days) {
+  for (const day of days.filter(({ date }) => date >= start)) {
     const week = weeks[indexOf(day.date)]
     if (week) {
       week.workouts += day.workouts
