@@ -7,11 +7,14 @@ import { workoutNow } from '@/lib/workout-clock'
 import type { TimerReading } from '@workout-plan/core/timer/reading'
 import type { Timer } from '@workout-plan/core/timer/timer'
 
+/** A change takes a frame or two to reach the glass, so it is drawn that much ahead and shows with its sound. */
+const DRAW_AHEAD_MS = 25
+
 /** The instant at which the digits last changed. It stays the same for a second, and so do the views. */
 function shownSince(timer: Timer | undefined): number {
   if (!timer || timer.paused)
     return timer?.since ?? 0
-  const now = workoutNow()
+  const now = workoutNow() + DRAW_AHEAD_MS
   const reading = readTimer(timer, now)
   return reading ? Math.max(timer.since, now + reading.leftMs - reading.secondsLeft * 1000) : Infinity
 }
@@ -20,7 +23,7 @@ function onEachSecond(timer: Timer | undefined, notify: () => void): () => void 
   let timeout: ReturnType<typeof setTimeout> | undefined
   function tick(): void {
     clearTimeout(timeout)
-    const reading = timer && readTimer(timer, workoutNow())
+    const reading = timer && readTimer(timer, workoutNow() + DRAW_AHEAD_MS)
     if (reading && !reading.paused)
       timeout = setTimeout(tick, reading.leftMs % 1000 || 1000)
     notify()

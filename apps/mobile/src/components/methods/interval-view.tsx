@@ -1,5 +1,5 @@
 import { formatCounter } from '@workout-plan/core/timer/places'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { View } from 'react-native'
 
 import { UnseenRounds } from '@/components/player/unseen-rounds'
@@ -66,15 +66,17 @@ export function IntervalView({ onMinimise }: { onMinimise: () => void }): ReactE
   const hasUnseenRounds = useWorkout(workout => workout.unconfirmed.length > 0)
   const [showsCues, setShowsCues] = useState(false)
   const [noted, setNoted] = useState<EffortRef>()
-  if (!scene)
+  // The colour and the dial change first. Everything around them follows in the next frame.
+  const around = useDeferredValue(scene) ?? scene
+  if (!scene || !around)
     return null
-  const { mood, phase, place: { inner, outer, method } } = scene
+  const { mood, phase, place: { inner, outer, method } } = around
   return (
     <>
-      <Stage tone={TONES[mood]}>
+      <Stage tone={TONES[scene.mood]}>
         <TopBar
-          heading={room === 'tight' && outer ? formatCounter(outer) : scene.heading}
-          timeLeft={scene.timeLeft}
+          heading={room === 'tight' && outer ? formatCounter(outer) : around.heading}
+          timeLeft={around.timeLeft}
           method={method}
           onMinimise={onMinimise}
           onCues={() => setShowsCues(true)}
@@ -86,7 +88,7 @@ export function IntervalView({ onMinimise }: { onMinimise: () => void }): ReactE
         </View>
         {hasUnseenRounds
           ? <ThemeContext value={theme}><UnseenRounds /></ThemeContext>
-          : <IntervalPanel scene={scene} onNote={setNoted} />}
+          : <IntervalPanel scene={around} onNote={setNoted} />}
         {mood === 'done' ? <ContinueButton /> : <IntervalControls paused={mood === 'paused'} />}
       </Stage>
       {showsCues && <CueSettingsSheet onClose={() => setShowsCues(false)} />}

@@ -30,12 +30,12 @@ export function Stage({ tone, children }: { tone: StageTone, children: ReactNode
   const insets = useSafeAreaInsets()
   // It stays mounted under a guide, which needs the theme's status bar.
   const isOnTop = useIsFocused()
-  const colors = STAGE_TONES[tone]
+  const { ground, colors } = STAGE_TONES[tone]
   const frame = { paddingTop: insets.top + SPACE.sm, paddingBottom: insets.bottom + SPACE.lg }
   return (
     <ThemeContext value={{ ...theme, colors }}>
       {isOnTop && <StatusBar style={tone === 'leadIn' ? 'dark' : 'light'} />}
-      <View style={[styles.fill, frame, { backgroundColor: colors.background }]}>
+      <View style={[styles.fill, frame, { backgroundColor: ground }]}>
         <View style={styles.column}>{children}</View>
       </View>
     </ThemeContext>
