@@ -43,6 +43,20 @@ describe('straight sets', () => {
     expect(advise([performance(sets(50, 7, 6, 6))])).toMatchObject({ reason: 'reduce', loadKg: 45 })
   })
 
+  it('never offers the same weight as a lighter one', () => {
+    expect(advise([performance(sets(20, 7, 6, 6))]).text).toContain('Stay at 20 kg')
+  })
+
+  it('offers the top weight after a first session that ramped up, and judges by it alone', () => {
+    const ramp = reps => [performance([[20, 12], [30, 12], [40, reps]])]
+    expect(advise(ramp(9))).toMatchObject({
+      text: 'Last time you got to 40 kg × 9. Stay there until every set reaches 12.',
+      loadKg: 40,
+    })
+    expect(advise(ramp(12)).loadKg).toBe(40)
+    expect(advise(ramp(6)).text).toBe('Last time’s best set of 6 is short of today’s 8–12: try 35 kg.')
+  })
+
   it('converts from another rep range', () => {
     expect(advise([performance(sets(100, 3, 3, 3))]).text)
       .toBe('8–12 reps call for about 71 % of your estimated maximum of 110 kg: try 77.5 kg.')
@@ -66,7 +80,24 @@ describe('phases', () => {
   it('takes a deload off once, and puts it back afterwards', () => {
     expect(advise(week(100), { loadPct: -20 }).text).toBe('The plan goes 20 % lighter this week: try 80 kg.')
     expect(advise(week(80, -20), { loadPct: -20 }).loadKg).toBeUndefined()
-    expect(advise(week(80, -20)).loadKg).toBe(100)
+    expect(advise(week(80, -20)).text).toBe('The lighter week is over: try 100 kg.')
+  })
+
+  it('progresses as usual where the change is smaller than a step', () => {
+    expect(advise(week(30), { loadPct: 3 })).toMatchObject({ reason: 'progress', loadKg: 32.5 })
+  })
+
+  it('does not go heavier on a weight that was already too heavy', () => {
+    expect(advise([performance(sets(100, 7, 6, 6))], { loadPct: 5 }).reason).toBe('reduce')
+  })
+
+  it('does not go lighter because the last plan ended on a heavy phase', () => {
+    expect(advise(week(100, 6))).toMatchObject({ reason: 'progress', loadKg: 102.5 })
+  })
+
+  it.each(['bodyweight', 'assisted'])('asks for nothing more of a %s exercise in a lighter week', (loadKind) => {
+    const past = performance(sets(undefined, 12, 12), loadKind === 'assisted' ? { assistKg: 30 } : {})
+    expect(advise([past], { exercise: exercise('dips', { loadKind }), loadPct: -10 }).text).toMatch(/^A lighter week/)
   })
 })
 
@@ -80,6 +111,12 @@ describe('without a weight to lift', () => {
   it('asks for reps on bodyweight', () => {
     const pushUp = exercise('push-up', { loadKind: 'bodyweight', equipment: 'bodyweight' })
     expect(advise([performance(sets(undefined, 12, 12))], { exercise: pushUp }).text).toContain('add a rep')
+  })
+
+  it('counts from the reps really done, and makes a band harder with another band', () => {
+    const row = exercise('band-row', { loadKind: 'bodyweight', equipment: 'band' })
+    expect(advise([performance(sets(undefined, 16, 15))], { exercise: row }).text)
+      .toBe('All sets reached 15 last time: add a rep, or take a stronger band.')
   })
 })
 

@@ -1,6 +1,6 @@
 import { HATFIELD_RECIPES } from '../plan/hatfield'
 import { formatReps } from '../plan/item-target'
-import { formatWeight } from '../units/weight'
+import { formatWeight, shownWeight } from '../units/weight'
 import { lastPerformance, loadOf } from './history'
 import { bestOneRepMaxKg, loadForReps } from './one-rep-max'
 import { barWeightKg, nearestWeight, stepWeight } from './weight-steps'
@@ -28,7 +28,7 @@ export interface Lift {
   loadPct?: number
 }
 
-/** A lift with a past: the heaviest load and the reps of last time, and today's rep range. */
+/** A lift with a past: last time's heaviest load and the reps done with it, and today's rep range. */
 interface Repeat extends Lift {
   last: Performance
   lastKg: number
@@ -81,13 +81,32 @@ function afterBreak(lift: Repeat): Advice | undefined {
     : undefined
 }
 
+function isLighterWeek({ loadPct = 0 }: Pick<Lift, 'loadPct'>): boolean {
+  return loadPct < 0
+}
+
+function fellShort({ lastReps, fewest }: Repeat): boolean {
+  return lastReps.every(reps => reps < fewest)
+}
+
+/** Nothing where the rise is not earned, or where a drop only means that an earlier plan ended on a heavy phase. */
+function phaseInWords(lift: Repeat, change: number): string | undefined {
+  const percent = Math.abs(Math.round(change * 100))
+  if (change < 0)
+    return isLighterWeek(lift) ? `The plan goes ${percent} % lighter this week` : undefined
+  if (isLighterWeek(lift.last))
+    return 'The lighter week is over'
+  return fellShort(lift) ? undefined : `The plan goes ${percent} % heavier this week`
+}
+
 /** A phase's change is relative to the plan as written, so last time's own change is taken out first. */
 function forPhase(lift: Repeat): Advice | undefined {
+  const { lastKg, gym, exercise } = lift
   const change = (100 + (lift.loadPct ?? 0)) / (100 + (lift.last.loadPct ?? 0)) - 1
-  if (change === 0)
-    return undefined
-  const lead = `The plan goes ${Math.abs(Math.round(change * 100))} % ${change > 0 ? 'heavier' : 'lighter'} this week`
-  return offer('phase', lead, lift.lastKg * (1 + change), lift)
+  const loadKg = nearestWeight(lastKg * (1 + change), exercise.equipment, gym)
+  const moves = (shownWeight(loadKg, gym.unit) - shownWeight(lastKg, gym.unit)) * change > 0
+  const lead = moves && phaseInWords(lift, change)
+  return lead ? offer('phase', lead, loadKg, lift) : undefined
 }
 
 function forOtherRange(lift: Repeat): Advice | undefined {
@@ -96,9 +115,9 @@ function forOtherRange(lift: Repeat): Advice | undefined {
   return isOther ? fromOneRepMax(lift, lift.last.sets) : undefined
 }
 
-/** One good set of a workout that was cut short proves too little. */
-function reachedTop({ lastReps, most, item }: Repeat): boolean {
-  return lastReps.length >= Math.min(item.sets, 2) && lastReps.every(reps => reps >= most)
+/** One good set, of a workout that was cut short or at the top of a ramp, proves too little. */
+function reachedTop({ last, lastReps, most, item }: Repeat): boolean {
+  return lastReps.length >= Math.min(item.sets, 2) && last.sets.every(({ reps = 0 }) => reps >= most)
 }
 
 function addWeight({ lastKg, most, exercise, gym }: Repeat): Advice {
@@ -108,20 +127,27 @@ function addWeight({ lastKg, most, exercise, gym }: Repeat): Advice {
   return { reason: 'progress', text, loadKg }
 }
 
-function hold({ lastKg, lastReps, most, gym, exercise }: Repeat): Advice {
+function hold({ last, lastKg, lastReps, most, gym, exercise }: Repeat): Advice {
+  const weight = formatWeight(lastKg, gym.unit)
+  const goal = `until every set reaches ${most}.`
+  // The sets are filled in as they were, so a ramp would be repeated unless its top weight is offered.
+  if (lastReps.length < last.sets.length) {
+    const text = `Last time you got to ${weight} × ${Math.max(...lastReps)}. Stay there ${goal}`
+    return { reason: 'hold', text, loadKg: lastKg }
+  }
   const kind = exercise.loadKind === 'assisted' ? ' of assistance' : ''
-  const load = lastKg > 0 ? `Stay at ${formatWeight(lastKg, gym.unit)}${kind}` : 'Add a rep where you can'
-  return { reason: 'hold', text: `Last time ${lastReps.join(', ')} reps. ${load} until every set reaches ${most}.` }
+  const load = lastKg > 0 ? `Stay at ${weight}${kind}` : 'Add a rep where you can'
+  return { reason: 'hold', text: `Last time ${lastReps.join(', ')} reps. ${load} ${goal}` }
 }
 
 function forWeight(lift: Repeat): Advice {
-  const { lastKg, lastReps, fewest, exercise, gym } = lift
+  const { lastKg, lastReps, item, exercise, gym } = lift
   if (reachedTop(lift))
-    return (lift.loadPct ?? 0) < 0 ? { reason: 'hold', text: 'A lighter week: keep the weight.' } : addWeight(lift)
-  if (lastReps.some(reps => reps >= fewest))
-    return hold(lift)
+    return addWeight(lift)
   const lighter = Math.min(lastKg * EASE_OFF, stepWeight(lastKg, -1, exercise.equipment, gym))
-  return offer('reduce', `No set reached ${fewest} last time`, lighter, lift)
+  const lead = `Last time’s best set of ${Math.max(...lastReps)} is short of today’s ${formatReps(item)}`
+  const reduced = offer('reduce', lead, lighter, lift)
+  return fellShort(lift) && (reduced.loadKg ?? 0) < lastKg - 0.001 ? reduced : hold(lift)
 }
 
 function forAssistance(lift: Repeat): Advice {
@@ -133,17 +159,23 @@ function forAssistance(lift: Repeat): Advice {
 }
 
 function forBodyweight(lift: Repeat): Advice {
+  const harder = lift.exercise.equipment === 'band' ? 'take a stronger band' : 'a little weight'
   return reachedTop(lift)
-    ? { reason: 'progress', text: `All sets reached ${lift.most} last time: add a rep, or a little weight.` }
+    ? { reason: 'progress', text: `All sets reached ${Math.min(...lift.lastReps)} last time: add a rep, or ${harder}.` }
     : hold(lift)
 }
 
 function adviseRepeat(lift: Repeat): Advice {
-  if (lift.lastKg === 0)
-    return forBodyweight(lift)
-  if (lift.exercise.loadKind === 'assisted')
-    return forAssistance(lift)
-  return afterBreak(lift) ?? forOtherRange(lift) ?? forPhase(lift) ?? forWeight(lift)
+  const isAssisted = lift.exercise.loadKind === 'assisted'
+  const isWeighted = lift.lastKg > 0 && !isAssisted
+  const changed = isWeighted ? afterBreak(lift) ?? forOtherRange(lift) ?? forPhase(lift) : undefined
+  if (changed)
+    return changed
+  if (isLighterWeek(lift))
+    return { reason: 'hold', text: 'A lighter week: add nothing, and stop each set well short of failure.' }
+  if (isWeighted)
+    return forWeight(lift)
+  return lift.lastKg > 0 ? forAssistance(lift) : forBodyweight(lift)
 }
 
 /** What to lift today, and why. Warm-ups and timed work get none. */
@@ -154,11 +186,12 @@ export function adviseLoad(lift: Lift): Advice | undefined {
   const last = lastPerformance(history, item)
   if (!last)
     return fromOneRepMax(lift, history.recent.flatMap(performance => performance.sets)) ?? firstAttempt(lift)
+  const topKg = Math.max(...last.sets.map(set => set.weightKg ?? 0))
   return adviseRepeat({
     ...lift,
     last,
     lastKg: Math.max(...last.sets.map(set => loadOf(set) ?? 0)),
-    lastReps: last.sets.map(set => set.reps ?? 0),
+    lastReps: last.sets.filter(set => (set.weightKg ?? 0) === topKg).map(set => set.reps ?? 0),
     fewest: item.reps,
     most: item.repsMax ?? item.reps,
   })

@@ -58,6 +58,12 @@ describe('gains', () => {
       .toEqual(['More reps: 12, up from 10 last time'])
     expect(gains(performance([[50, 8]]), [])).toEqual([])
   })
+
+  it('compares a round’s reps only with a round of the same length', () => {
+    const round = (reps, durationSec) => performance([[undefined, reps]], { durationSec })
+    expect(gains(round(20, 40), [round(12, 20), round(10)])).toEqual([])
+    expect(gains(round(14, 20), [round(30), round(12, 20)])).toEqual(['More reps: 14, up from 12 last time'])
+  })
 })
 
 describe('corrections', () => {

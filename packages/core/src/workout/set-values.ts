@@ -3,7 +3,7 @@ import { lastPerformance, loadOf } from '../load/history'
 import { clampTo } from '../model/limits'
 import { effortKey } from '../timeline/steps'
 import { effortsOfItem } from './progress'
-import { historyOf, itemOf } from './workout'
+import { exerciseOf, historyOf, itemOf } from './workout'
 
 import type { EffortRef } from '../timeline/steps'
 import type { SetLog } from './log-schema'
@@ -41,7 +41,10 @@ function filledIn(workout: Workout, item: WorkoutItem, ref: EffortRef): SetValue
   const loadKg = last && loadOf(last)
   if (item.reps === undefined)
     return { loadKg, durationSec: item.workSec }
-  return { loadKg, reps: clampTo({ min: item.reps, max: item.repsMax ?? item.reps }, last?.reps ?? item.reps) }
+  // Without a load, reps are the only way to progress, so they may pass the top of the range.
+  const isByReps = !loadKg && last?.durationSec === undefined && exerciseOf(workout, item).loadKind === 'bodyweight'
+  const max = isByReps && (workout.loadPct ?? 0) >= 0 ? Infinity : item.repsMax ?? item.reps
+  return { loadKg, reps: clampTo({ min: item.reps, max }, last?.reps ?? item.reps) }
 }
 
 export function withTyped<Values extends SetValues>(values: Values, typed: TypedValues): Values {

@@ -30,6 +30,13 @@ describe('filling in', () => {
     expect(valuesOf(bench(), ref('row'))).toEqual({ loadKg: undefined, reps: 8 })
   })
 
+  it('lets bodyweight reps pass the top of the range, but not in a lighter week', () => {
+    const past = history(performance([[undefined, 15]]))
+    const workout = workoutOf([lift('bench')], [briefing('bench', { loadKind: 'bodyweight' }, past)])
+    expect(valuesOf(workout, ref('bench')).reps).toBe(15)
+    expect(valuesOf({ ...workout, loadPct: -10 }, ref('bench')).reps).toBe(12)
+  })
+
   it('tells apart an exercise that a session holds twice', () => {
     const heavy = performance([[100, 5]], { itemId: 'heavy' })
     const past = history({ ...heavy, sets: [...heavy.sets, ...performance([[60, 12]], { itemId: 'light' }).sets] })

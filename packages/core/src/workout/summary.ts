@@ -73,6 +73,17 @@ function mostReps(sets: readonly SetLog[]): number {
   return Math.max(0, ...sets.map(set => set.reps ?? 0))
 }
 
+/** Like is compared with like: a set with a set, and a round with a round of the same length. */
+function describeMoreReps(sets: readonly SetLog[], recent: ExerciseHistory['recent']): string | undefined {
+  const reps = mostReps(sets)
+  const seconds = sets.find(set => set.reps === reps)?.durationSec
+  const before = recent.map(past => past.sets.filter(set => set.durationSec === seconds)).find(mostReps) ?? []
+  const isUnloaded = [...sets, ...before].every(set => !set.weightKg && !set.assistKg)
+  return isUnloaded && before.length > 0 && reps > mostReps(before)
+    ? `More reps: ${reps}, up from ${mostReps(before)} last time`
+    : undefined
+}
+
 function describeGain(sets: readonly SetLog[], { bestKg, recent }: ExerciseHistory, unit: Unit): string | undefined {
   const before = recent[0]?.sets ?? []
   const todayKg = bestWeightKg(sets)
@@ -81,10 +92,7 @@ function describeGain(sets: readonly SetLog[], { bestKg, recent }: ExerciseHisto
   const [assistKg, assistedBy] = [leastAssistKg(sets), leastAssistKg(before)]
   if (assistKg < assistedBy && Number.isFinite(assistedBy))
     return `Less assistance: ${formatWeight(assistKg, unit)}, down from ${formatWeight(assistedBy, unit)}`
-  const isUnloaded = [...sets, ...before].every(set => !set.weightKg && !set.assistKg)
-  return isUnloaded && mostReps(before) > 0 && mostReps(sets) > mostReps(before)
-    ? `More reps: ${mostReps(sets)}, up from ${mostReps(before)} last time`
-    : undefined
+  return describeMoreReps(sets, recent)
 }
 
 /** Where the workout beat the user's past. A first attempt beats nothing. */
