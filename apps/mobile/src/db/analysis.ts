@@ -15,11 +15,16 @@ const { exerciseId, bestKg } = loggedExercises
 const heaviest = sql<number>`max(${bestKg})`
 
 export async function trainingDays(on: Db): Promise<TrainingDay[]> {
-  const { localDate, volumeKg } = logSummaries
+  const { localDate, volumeKg, startedAt, endedAt } = logSummaries
+  // Each workout counts as History shows it: in whole minutes, and at least one.
+  const minutes = sql`max(1, round((unixepoch(${endedAt}) - unixepoch(${startedAt})) / 60.0))`
   // Years of days travel as one JSON value, which is far quicker to hand over and map than a row each.
   const [row] = await on.values<[string]>(sql`
-    SELECT json_group_array(json_object('date', day, 'workouts', workouts, 'volumeKg', volume))
-    FROM (SELECT ${localDate} day, count(*) workouts, total(${volumeKg}) volume FROM ${logSummaries} GROUP BY day)`)
+    SELECT json_group_array(json_object('date', day, 'workouts', workouts, 'volumeKg', volume, 'minutes', minutes))
+    FROM (
+      SELECT ${localDate} day, count(*) workouts, total(${volumeKg}) volume, total(${minutes}) minutes
+      FROM ${logSummaries} GROUP BY day
+    )`)
   return JSON.parse(row?.[0] ?? '[]') as TrainingDay[]
 }
 

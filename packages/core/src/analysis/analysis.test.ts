@@ -6,7 +6,7 @@ import { volumeKg } from '../workout/totals'
 import { changeOver, highest, periodToOpenOn, readingsIn } from './trend'
 import { isoWeekName, sumOf, weeklyTotals } from './weeks'
 
-const day = (date, kg = 0) => ({ date, workouts: 1, volumeKg: kg })
+const day = (date, kg = 0) => ({ date, workouts: 1, volumeKg: kg, minutes: 30 })
 
 afterEach(() => vi.unstubAllEnvs())
 
@@ -25,6 +25,7 @@ describe.each(['UTC', 'America/Los_Angeles', 'Pacific/Kiritimati', 'America/Sant
     fc.assert(fc.property(fc.array(date), (dates) => {
       const weeks = weeklyTotals(dates.map(each => day(each, 10)), 'all', '2027-01-06')
       expect(sumOf(weeks, 'volumeKg')).toBe(dates.length * 10)
+      expect(sumOf(weeks, 'minutes')).toBe(dates.length * 30)
       expect(weeks.flatMap(week => Array.from({ length: week.workouts }).fill(isoWeekName(week.date))))
         .toEqual(dates.map(isoWeekName).sort())
     }), { numRuns: 50 })

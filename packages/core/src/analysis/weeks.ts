@@ -12,7 +12,10 @@ export interface TrainingDay {
   date: string
   workouts: number
   volumeKg: number
+  minutes: number
 }
+
+export type WeeklyFigure = Exclude<keyof TrainingDay, 'date'>
 
 /** `date` is the week's Monday. */
 export type TrainingWeek = TrainingDay
@@ -33,18 +36,19 @@ export function weeklyTotals(days: readonly TrainingDay[], period: Period, today
   const indexOf = (date: string): number => Math.floor((Date.parse(date) - startMs) / WEEK_MS)
   const firstMonday = parseISO(start)
   const weeks = Array.from({ length: indexOf(today) + 1 }, (_, index) => (
-    { date: calendarDateOf(addWeeks(firstMonday, index)), workouts: 0, volumeKg: 0 }
+    { date: calendarDateOf(addWeeks(firstMonday, index)), workouts: 0, volumeKg: 0, minutes: 0 }
   ))
   for (const day of days.filter(({ date }) => date >= start)) {
     const week = weeks[indexOf(day.date)]
     if (week) {
       week.workouts += day.workouts
       week.volumeKg += day.volumeKg
+      week.minutes += day.minutes
     }
   }
   return weeks
 }
 
-export function sumOf(weeks: readonly TrainingWeek[], figure: 'workouts' | 'volumeKg'): number {
+export function sumOf(weeks: readonly TrainingWeek[], figure: WeeklyFigure): number {
   return weeks.reduce((total, week) => total + week[figure], 0)
 }

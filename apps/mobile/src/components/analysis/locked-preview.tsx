@@ -29,9 +29,12 @@ export function LockedPreview({ needsCheck, onUpgrade }: { needsCheck: boolean, 
   const { colors, isDark } = useTheme()
   const sampleRef = useRef<View>(null)
   const todayMs = Date.parse(`${useWallClock(localDate)}T12:00`)
-  const days = SAMPLE_WORKOUTS.map((workouts, weeksAgo) => (
-    { date: localDate(todayMs - weeksAgo * WEEK_MS), workouts, volumeKg: workouts * (4000 - weeksAgo * 100) }
-  ))
+  const days = SAMPLE_WORKOUTS.map((workouts, weeksAgo) => ({
+    date: localDate(todayMs - weeksAgo * WEEK_MS),
+    workouts,
+    volumeKg: workouts * (4000 - weeksAgo * 100),
+    minutes: workouts * 45,
+  }))
   return (
     <View style={styles.frame}>
       <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>

@@ -28,7 +28,7 @@ export function TrainingView(): ReactElement {
   return (
     <>
       <WeeklyCard days={days} figure="workouts" />
-      <WeeklyCard days={days} figure="volumeKg" />
+      <WeeklyCard days={days} figure={days.some(day => day.volumeKg > 0) ? 'volumeKg' : 'minutes'} />
       <BestWeights />
     </>
   )
