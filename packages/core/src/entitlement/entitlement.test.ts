@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest'
 import { EARLY, LATE, ownPlan } from '../testing/user-data'
 import { isAllowed } from './access'
 import { formatPrice, periodEnd, savingPct } from './offers'
-import { CACHE_TRUST_MS, standingAt, TRIAL_MS } from './tier'
+import { CACHE_TRUST_MS, standingAt, TRIAL_MS, trialLeftInWords } from './tier'
 import { observeClock } from './trusted-clock'
 
 const HOUR = 3_600_000
@@ -99,4 +99,9 @@ describe('offers', () => {
     expect(periodEnd('year', START, { expiresAt: LATE })).toBe('2028-01-05T10:00:00.000Z')
     expect(periodEnd('year', Date.parse(LATE), { expiresAt: EARLY })).toBe('2028-01-05T10:00:00.000Z')
   })
+})
+
+it('counts the trial down in days', () => {
+  expect([0.1, 140, 150, 168].map(hours => trialLeftInWords(at(TRIAL_MS), START + hours * HOUR)))
+    .toEqual(['Your trial ends in 7 days', 'Your trial ends in 1 day', 'Your trial ends within a day', undefined])
 })

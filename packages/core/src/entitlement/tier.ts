@@ -1,6 +1,10 @@
+import { countOf } from '../model/labels'
+
 import type { Tier } from '../account/schema'
 
-export const TRIAL_MS = 7 * 24 * 60 * 60 * 1000
+const DAY_MS = 24 * 60 * 60 * 1000
+
+export const TRIAL_MS = 7 * DAY_MS
 export const CACHE_TRUST_MS = 72 * 60 * 60 * 1000
 
 export interface Purchase {
@@ -33,4 +37,11 @@ export function standingAt(grants: Grants, nowMs: number): Standing {
   const tier = grantedTier(grants, nowMs)
   const needsCheck = tier !== 'free' && nowMs >= Date.parse(grants.lastCheckedAt) + CACHE_TRUST_MS
   return { tier: needsCheck ? 'free' : tier, needsCheck }
+}
+
+export function trialLeftInWords(trialEndsAt: string | undefined, nowMs: number): string | undefined {
+  const days = (Date.parse(trialEndsAt ?? '') - nowMs) / DAY_MS
+  if (!(days > 0))
+    return undefined
+  return `Your trial ends ${days < 1 ? 'within a day' : `in ${countOf(Math.round(days), 'day')}`}`
 }

@@ -11,7 +11,7 @@ import { Divider, Row } from '@/components/ui/layout'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Tappable } from '@/components/ui/tappable'
 import { Text } from '@/components/ui/text'
-import { useAccess } from '@/hooks/use-access'
+import { usePlanLock } from '@/hooks/use-plan-lock'
 import { useReadyToStart } from '@/hooks/use-briefings'
 import { usePlanMenu } from '@/hooks/use-plan-menu'
 import { useStartSession } from '@/hooks/use-start-session'
@@ -44,7 +44,7 @@ interface ActivePlanCardProps {
 /** Give it a key that changes with the plan's progress, so that a choice of session lasts for one workout. */
 export function ActivePlanCard({ active, next, due }: ActivePlanCardProps): ReactElement {
   const navigation = useNavigation()
-  const { allows } = useAccess()
+  const { locked, trialLeft } = usePlanLock(active)
   const start = useStartSession()
   const openMenu = usePlanMenu(active)
   const [chosenId, setChosenId] = useState<string>()
@@ -55,7 +55,6 @@ export function ActivePlanCard({ active, next, due }: ActivePlanCardProps): Reac
     workout?.planId === active.snapshot.id && workout.sessionId === session.id ? 'Resume' : 'Start')
   const { done, total, place } = progressOf(active)
   const phase = currentPhase(active)
-  const locked = active.source === 'catalogue' && !allows({ to: 'useExpertPlan', plan: active.snapshot })
   const openPlan = (): void =>
     navigation.navigate(active.source === 'own' ? 'OwnPlan' : 'PlanDetail', { planId: active.snapshot.id })
   return (
@@ -89,6 +88,7 @@ export function ActivePlanCard({ active, next, due }: ActivePlanCardProps): Reac
           icon={locked ? 'lock-closed' : 'play'}
           onPress={() => start(active, session)}
         />
+        {trialLeft && <Text variant="small" color="warning">{`${trialLeft}. Then this plan needs Premium.`}</Text>}
         {phase && (
           <Text variant="small" color="secondary">
             <Text variant="small" weight="medium">{phase.note ? `${phase.label}. ` : phase.label}</Text>
@@ -96,7 +96,7 @@ export function ActivePlanCard({ active, next, due }: ActivePlanCardProps): Reac
           </Text>
         )}
       </Card>
-      {locked && <FreeAlternative to={active.snapshot} />}
+      {locked && active.source === 'catalogue' && <FreeAlternative to={active.snapshot} />}
     </>
   )
 }
