@@ -30,7 +30,7 @@ export function indexBriefings(briefings: readonly Briefing[]): Record<string, B
   return Object.fromEntries(briefings.map(briefing => [briefing.exercise.id, briefing]))
 }
 
-export function adviceFor(workout: Workout, item: PlanItem, gym: Gym): Advice | undefined {
+function adviceFor(workout: Workout, item: PlanItem, gym: Gym): Advice | undefined {
   const { localDate, loadPct } = workout
   const exercise = exerciseOf(workout, item)
   return adviseLoad({ item, exercise, history: historyOf(workout, item), gym, localDate, loadPct })

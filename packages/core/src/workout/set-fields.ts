@@ -74,7 +74,7 @@ export function repsField({ perSide }: FieldExercise, timed: boolean): SetField 
   }
 }
 
-export const SECONDS_FIELD: SetField = {
+const SECONDS_FIELD: SetField = {
   name: 'durationSec',
   label: 'Seconds',
   heading: 'Seconds',
