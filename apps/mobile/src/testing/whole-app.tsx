@@ -43,9 +43,14 @@ jest.mock('expo-video', () => ({
   useVideoPlayer: jest.fn().mockReturnValue(new globalThis.expo.EventEmitter()),
 }))
 
+jest.mock('@react-native-community/datetimepicker', () => ({}))
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
 
-// Metro bundles it from its source. In the CommonJS build a worklet captures all of React Native.
+// Metro bundles these from their source. Babel cannot make sound worklets of their CommonJS builds.
+jest.mock('react-native-gesture-handler', () => jest.requireActual('react-native-gesture-handler/src'))
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'))
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'))
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }))
 
@@ -126,7 +131,8 @@ export async function quitApp() {
 /** Tests build on each other, so after one failure the rest need not wait. */
 function giveUp(error: Error): Error {
   configure({ asyncUtilTimeout: 2000 })
-  return new Error(`${error.message}\nOn screen: ${screen.queryAllByText(/./).map(text => text.children).join(' | ')}`)
+  const shown = screen.queryAllByText(/./).map(text => text.children).join(' | ')
+  return new Error([error.message, `On screen: ${shown}`, ...complaints].join('\n'))
 }
 
 export function until<Result>(check: () => Result): Promise<Result> {
