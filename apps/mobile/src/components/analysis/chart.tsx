@@ -22,7 +22,7 @@ const DashedLine = (props: LineProps): ReactElement => <Line strokeDasharray="4 
 const RENDERER = { Surface: Svg, Group: G, Line: DashedLine, Circle, Defs, Path, Rect, Text }
 
 function axisNumber(value: number): string {
-  return value >= 10_000 ? `${formatNumber(value / 1000)}k` : formatNumber(value)
+  return value >= 1000 ? `${formatNumber(value / 1000)}k` : formatNumber(value)
 }
 
 interface ChartProps {
