@@ -14,6 +14,7 @@ test('acceptance 10: Restore purchases finds a purchase from another device', as
   await button(page, 'Upgrade').click()
   await button(page, 'Restore purchases').click()
   await expect(page.getByText('Premium', { exact: true })).toBeVisible()
+  await expect(page).toHaveURL(/\/me$/)
   await page.reload()
   await expect(page.getByText(/^Premium until/)).toBeVisible()
 })
