@@ -54,7 +54,7 @@ export function Dial({ word, figures, caption, total, left, children }: DialProp
   const count = Math.min(MOST_SEGMENTS, total)
   const spent = count - Math.ceil(count * Math.max(0, left) / total)
   // iOS takes a tight line height off the top of the text, so margins set the spacing.
-  const type = (share: number, lineShare = share * LINE): TextStyle => ({
+  const type = (share: number, lineShare: number): TextStyle => ({
     color: colors.text,
     fontFamily: FONTS.bold,
     fontSize: size * share,
@@ -75,7 +75,7 @@ export function Dial({ word, figures, caption, total, left, children }: DialProp
           </Svg>
           {children}
           <View accessible role="timer" aria-label={`${word}, ${figures}, ${caption}`} style={styles.face}>
-            <Text allowFontScaling={false} style={[type(0.092), { textTransform: 'uppercase' }]}>{word}</Text>
+            <Text allowFontScaling={false} style={[type(0.092, 0.115), { textTransform: 'uppercase' }]}>{word}</Text>
             <Text allowFontScaling={false} style={[type(figuresShare, 0.52), styles.figures]}>{figures}</Text>
             <Text allowFontScaling={false} style={[type(0.062, 0.1), styles.figures]}>{caption}</Text>
           </View>

@@ -42,7 +42,9 @@ export function SetLead({ effort, setName, text, detail, short }: SetLeadProps):
       <Text weight="bold" tabular center style={grid.number}>
         {`${largeText && !short ? 'Set ' : ''}${effort.setIndex + 1}`}
       </Text>
-      <Text variant="small" color="secondary" numberOfLines={2}>{text}</Text>
+      <Text variant="small" color="secondary" numberOfLines={2}>
+        {largeText && !short ? ` · ${text}` : text}
+      </Text>
     </Tappable>
   )
 }
