@@ -108,6 +108,10 @@ describe('without a weight to lift', () => {
       .toMatchObject({ text: 'All sets reached 12 last time: try 27.5 kg of assistance.', loadKg: 27.5 })
   })
 
+  it('asks for the weight where a lift was ticked without one', () => {
+    expect(advise([performance(sets(undefined, 12, 12))]).text).toMatch(/^No weight was noted/)
+  })
+
   it('asks for reps on bodyweight', () => {
     const pushUp = exercise('push-up', { loadKind: 'bodyweight', equipment: 'bodyweight' })
     expect(advise([performance(sets(undefined, 12, 12))], { exercise: pushUp }).text).toContain('add a rep')

@@ -159,6 +159,8 @@ function forAssistance(lift: Repeat): Advice {
 }
 
 function forBodyweight(lift: Repeat): Advice {
+  if (lift.exercise.loadKind === 'external' && lift.exercise.equipment !== 'bodyweight')
+    return { reason: 'hold', text: 'No weight was noted last time. Type today’s, and you get advice next time.' }
   const harder = lift.exercise.equipment === 'band' ? 'take a stronger band' : 'a little weight'
   return reachedTop(lift)
     ? { reason: 'progress', text: `All sets reached ${Math.min(...lift.lastReps)} last time: add a rep, or ${harder}.` }

@@ -1,8 +1,11 @@
 import { buildLibrary, exerciseName } from '../exercise/library'
 import { adviseLoad } from '../load/advice'
 import { NO_HISTORY } from '../load/history'
+import { nearestWeight } from '../load/weight-steps'
 import { NO_PLAN_ID } from '../model/vocabulary'
 import { effortKey } from '../timeline/steps'
+import { effortsOfItem } from './progress'
+import { valuesOf } from './set-values'
 import { exerciseOf, historyOf } from './workout'
 
 import type { ExerciseLibrary } from '../exercise/library'
@@ -46,8 +49,24 @@ function withTierEstimates(workout: Workout, gym: Gym): Workout {
   return { ...workout, typed: Object.fromEntries(typed) }
 }
 
+/** A plan's own warm-up sets take half of the lift's weight, and then three quarters. */
+function withRampLoads(workout: Workout, gym: Gym): Workout {
+  const typed = workout.items.filter(item => item.role === 'warmup' && item.reps !== undefined).flatMap((item) => {
+    const { loadKind, equipment } = exerciseOf(workout, item)
+    const lift = workout.items.find(other => other.role === 'main' && other.exerciseId === item.exerciseId)
+    const workingKg = lift && valuesOf(workout, { itemId: lift.id, setIndex: 0, round: 0 }).loadKg
+    if (!workingKg || loadKind !== 'external')
+      return []
+    return effortsOfItem(item).map((ref) => {
+      const loadKg = nearestWeight(workingKg * (ref.setIndex === 0 ? 0.5 : 0.75), equipment, gym)
+      return [effortKey(ref), { loadKg: Math.min(loadKg, workingKg) }] as const
+    })
+  })
+  return { ...workout, typed: { ...workout.typed, ...Object.fromEntries(typed) } }
+}
+
 export function beginWorkout({ plan, session, briefings, gym, ...facts }: Beginning): Workout {
-  return withTierEstimates({
+  const workout: Workout = {
     ...facts,
     planId: plan?.id ?? NO_PLAN_ID,
     planName: plan?.name ?? 'No plan',
@@ -58,5 +77,6 @@ export function beginWorkout({ plan, session, briefings, gym, ...facts }: Beginn
     typed: {},
     done: {},
     unconfirmed: [],
-  }, gym)
+  }
+  return withRampLoads(withTierEstimates(workout, gym), gym)
 }

@@ -12,7 +12,7 @@ import { logOf, planAfter } from './finish'
 import { workoutLogSchema } from './log-schema'
 import { planChangesOf, takeOver } from './plan-changes'
 import { reduceWorkout } from './reducer'
-import { formatSet, formatSetShort, gainsOf } from './summary'
+import { formatSet, formatSetShort, gainsOf, listSets } from './summary'
 
 const oneLift = (changes = {}) => workoutOf([lift('a', { sets: 2 })], [briefing('a', changes)])
 
@@ -31,6 +31,19 @@ describe('the log', () => {
   it('keeps assistance apart from weight', () => {
     const [set] = logOf(play(oneLift({ loadKind: 'assisted' }), enter('a', 0, { loadKg: 30 }), tick('a')), 0).sets
     expect([set.assistKg, set.weightKg, formatSetShort(set, 'kg')]).toEqual([30, undefined, '−30 × 8'])
+  })
+
+  it('leaves out the time between the last of all sets and a late Finish', () => {
+    const minutesOf = workout => (Date.parse(logOf(workout, at(7200).wallMs).endedAt) - at(0).wallMs) / 60_000
+    expect(minutesOf(play(oneLift(), tick('a'), 600, tick('a', 1)))).toBe(10)
+    expect(minutesOf(play(oneLift(), 600, tick('a')))).toBe(120)
+  })
+
+  it('lists the main work first, and names a cool-down', () => {
+    const march = role => timed(role, { exerciseId: 'march', role, rounds: 1 })
+    const workout = workoutOf([march('warmup'), lift('a'), march('cooldown')])
+    const listed = listSets(logOf(play(workout, tick('warmup'), tick('a'), tick('cooldown')), 0))
+    expect(listed.map(({ sets }) => sets.map(set => set.label))).toEqual([['Set 1'], ['Warm-up 1', 'Cool-down 1']])
   })
 
   it('ends now, or with the last set where the workout was left overnight', () => {

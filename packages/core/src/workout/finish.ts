@@ -10,6 +10,8 @@ import type { Workout } from './workout'
 
 /** No rest is this long: the user went home. */
 const LEFT_AFTER_MS = 4 * 60 * 60 * 1000
+/** Once all the work is done, this long is enough for a shower. */
+const FORGOTTEN_AFTER_MS = 30 * 60 * 1000
 
 export function lastEffortAtMs({ startedAtMs, done, unconfirmed }: Workout): number {
   return [...Object.values(done), ...unconfirmed].reduce((last, { atMs }) => Math.max(last, atMs), startedAtMs)
@@ -19,10 +21,16 @@ export function wasLeft(lastEffortMs: number, wallMs: number): boolean {
   return wallMs - lastEffortMs >= LEFT_AFTER_MS
 }
 
-/** When the workout ends if it is finished now. One that was left ended with its last set or round. */
+function isComplete(workout: Workout): boolean {
+  const { done, total } = tallyOf(workout)
+  return done > 0 && done === total
+}
+
+/** When the workout ends if it is finished now. One that was left or forgotten ended with its last set or round. */
 export function endOf(workout: Workout, wallMs: number): number {
   const lastMs = lastEffortAtMs(workout)
-  return wasLeft(lastMs, wallMs) ? lastMs : Math.max(lastMs, wallMs)
+  const wasForgotten = wallMs - lastMs >= FORGOTTEN_AFTER_MS && isComplete(workout)
+  return wasForgotten || wasLeft(lastMs, wallMs) ? lastMs : Math.max(lastMs, wallMs)
 }
 
 function setLogOf(workout: Workout, ref: EffortRef): SetLog[] {
@@ -49,14 +57,13 @@ function setLogOf(workout: Workout, ref: EffortRef): SetLog[] {
 export function logOf(workout: Workout, wallMs: number): WorkoutLog | undefined {
   const { id, planId, planName, sessionId, sessionName, localDate, loadPct } = workout
   const sets = stepsOf(workout.items).filter(isEffort).flatMap(step => setLogOf(workout, step))
-  const { done, total } = tallyOf(workout)
   return sets.length === 0
     ? undefined
     : {
         ...{ id, planId, planName, sessionId, sessionName, localDate, loadPct, sets },
         startedAt: new Date(workout.startedAtMs).toISOString(),
         endedAt: new Date(endOf(workout, wallMs)).toISOString(),
-        status: done > 0 && done === total ? 'completed' : 'partial',
+        status: isComplete(workout) ? 'completed' : 'partial',
         updatedAt: new Date(wallMs).toISOString(),
       }
 }

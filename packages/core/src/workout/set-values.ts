@@ -36,14 +36,17 @@ function carriedLoad(workout: Workout, item: WorkoutItem, ref: EffortRef): Typed
   return carried
 }
 
+/** Without a load, reps are the only way to progress, so they may pass the top of the range. */
+function growsByReps(workout: Workout, item: WorkoutItem, last: SetLog): boolean {
+  return exerciseOf(workout, item).loadKind === 'bodyweight' && !loadOf(last) && (workout.loadPct ?? 0) >= 0
+}
+
 function filledIn(workout: Workout, item: WorkoutItem, ref: EffortRef): SetValues {
   const last = lastTimeOf(workout, ref) ?? lastSets(workout, item).at(-1)
   const loadKg = last && loadOf(last)
   if (item.reps === undefined)
     return { loadKg, durationSec: item.workSec }
-  // Without a load, reps are the only way to progress, so they may pass the top of the range.
-  const isByReps = !loadKg && last?.durationSec === undefined && exerciseOf(workout, item).loadKind === 'bodyweight'
-  const max = isByReps && (workout.loadPct ?? 0) >= 0 ? Infinity : item.repsMax ?? item.reps
+  const max = last && growsByReps(workout, item, last) ? Infinity : item.repsMax ?? item.reps
   return { loadKg, reps: clampTo({ min: item.reps, max }, last?.reps ?? item.reps) }
 }
 

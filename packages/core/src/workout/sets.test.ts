@@ -37,6 +37,13 @@ describe('filling in', () => {
     expect(valuesOf({ ...workout, loadPct: -10 }, ref('bench')).reps).toBe(12)
   })
 
+  it('fills a plan’s warm-up sets from the lift that they lead up to', () => {
+    const items = [lift('ramp', { exerciseId: 'bench', role: 'warmup', sets: 2 }), lift('bench')]
+    const rampOf = workout => [0, 1].map(set => valuesOf(workout, ref('ramp', set)).loadKg)
+    expect(rampOf(workoutOf(items, [briefing('bench', {}, pyramid)]))).toEqual([30, 45])
+    expect(rampOf(workoutOf(items))).toEqual([undefined, undefined])
+  })
+
   it('tells apart an exercise that a session holds twice', () => {
     const heavy = performance([[100, 5]], { itemId: 'heavy' })
     const past = history({ ...heavy, sets: [...heavy.sets, ...performance([[60, 12]], { itemId: 'light' }).sets] })

@@ -32,13 +32,16 @@ export function formatMinutes({ startedAt, endedAt }: Pick<WorkoutLog, 'startedA
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`
 }
 
-/** A log's sets by exercise, numbered as they were done. */
+const BOOKEND_WORDS = { warmup: 'Warm-up', cooldown: 'Cool-down' } as const
+
+/** A log's sets by exercise, numbered as they were done. Exercises that only warm up or cool down come last. */
 export function listSets(log: WorkoutLog): ListedExercise[] {
-  return [...setsByExercise(log.sets)].map(([exerciseId, sets]) => {
-    const counts = { 'Warm-up': 0, 'Set': 0, 'Round': 0 }
+  const rankOf = (sets: readonly SetLog[]): number => sets.some(set => set.role === 'main') ? 0 : 1
+  return [...setsByExercise(log.sets)].sort(([, a], [, b]) => rankOf(a) - rankOf(b)).map(([exerciseId, sets]) => {
+    const counts = { 'Warm-up': 0, 'Cool-down': 0, 'Set': 0, 'Round': 0 }
     const timedWord = sets.some(set => set.round) ? 'Round' : 'Set'
     const listed = sets.map((set) => {
-      const word = set.role === 'warmup' ? 'Warm-up' : set.durationSec === undefined ? 'Set' : timedWord
+      const word = set.role !== 'main' ? BOOKEND_WORDS[set.role] : set.durationSec === undefined ? 'Set' : timedWord
       return { set, index: log.sets.indexOf(set), label: `${word} ${++counts[word]}` }
     })
     return { exerciseId, exerciseName: sets[0]?.exerciseName ?? '', sets: listed }

@@ -52,7 +52,7 @@ function TopBar({ heading, timeLeft, method, onMinimise, onCues }: TopBarProps):
         <Text role="heading" weight="bold" numberOfLines={1} maxScale={1}>{heading}</Text>
         <Text tabular maxScale={1}>{timeLeft}</Text>
       </Stack>
-      <MethodGuideButton method={method} />
+      {method !== 'classic' && <MethodGuideButton method={method} />}
       <IconButton icon="volume-medium-outline" label="Timer cues" onPress={onCues} />
     </Row>
   )
