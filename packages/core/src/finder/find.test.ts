@@ -197,6 +197,12 @@ describe('the next plan', () => {
     expect(suggestNextPlan(catalogue, sampleSummary('done'), SEEKER)?.plan.id).toBe('sibling')
   })
 
+  it('stays at home after a home plan, unless the user has listed their equipment', () => {
+    const plans = [sampleSummary('done', { gear: [] }), sampleSummary('gym'), sampleSummary('home', { gear: [] })]
+    expect(suggestNextPlan(plans, plans[0], { ...SEEKER, gear: undefined })?.plan.id).toBe('home')
+    expect(suggestNextPlan(plans, plans[0], { ...SEEKER, gear: plans[1].gear })?.plan.id).toBe('gym')
+  })
+
   it('is never locked, and never the finished plan', () => {
     expect(suggestNextPlan(catalogue, sampleSummary('done', { weeks: 8 }), FREE)?.plan.id).toBe('sibling')
     expect(suggestNextPlan([sampleSummary('done')], sampleSummary('done'), FREE)).toBeUndefined()

@@ -7,6 +7,8 @@ import type { PlanSummary } from './summary'
 
 /** Fewer weeks than this at one level are too few to outgrow it. */
 const WEEKS_TO_MOVE_UP = 8
+/** A plan that needs no more than this was probably done at home. */
+const HOME_PIECES = 2
 
 export interface NextPlan {
   plan: PlanSummary
@@ -31,6 +33,10 @@ export function suggestNextPlan(
 ): NextPlan | undefined {
   const above = finished.weeks >= WEEKS_TO_MOVE_UP ? LEVELS[LEVELS.indexOf(finished.level) + 1] : undefined
   const open = catalogue.filter(plan => plan.id !== finished.id && !isLocked(plan, seeker))
-  const [plan] = rankPlans(open, { level: above ?? finished.level, days: finished.daysPerWeek }, seeker)
+  const used = catalogue.find(plan => plan.id === finished.id)?.gear
+  const bestWith = (gear: Seeker['gear']): PlanSummary | undefined =>
+    rankPlans(open, { level: above ?? finished.level, days: finished.daysPerWeek }, { ...seeker, gear })[0]
+  const atHome = !seeker.gear && used && used.length <= HOME_PIECES ? bestWith(used) : undefined
+  const plan = atHome?.goal === seeker.goal ? atHome : bestWith(seeker.gear)
   return plan && { plan, reason: reasonFor(plan, finished) }
 }

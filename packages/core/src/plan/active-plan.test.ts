@@ -99,6 +99,15 @@ describe('suggested dates', () => {
       .toEqual(['2027-01-05', '2027-01-07', '2027-01-09', '2027-01-12'])
   })
 
+  it('takes an own plan round in exactly a week, whatever days its edits left', () => {
+    const days = fc.array(fc.option(fc.nat(6), { nil: undefined }), { minLength: 1, maxLength: 6 })
+    fc.assert(fc.property(days, (suggested) => {
+      const sessions = suggested.map((day, order) => ({ ...plan.sessions[0]!, id: `s${order}`, order, day }))
+      const own = activatePlan({ ...sampleOwnPlan(), sessions }, AT)
+      expect(suggestedDates(own, '2027-01-04')[sessions.length]).toBe('2027-01-11')
+    }))
+  })
+
   it('rests after a workout', () => {
     expect(suggestedDates(after(fresh, 'a'), '2027-01-04', '2027-01-04')[0]).toBe('2027-01-06')
   })

@@ -19,13 +19,17 @@ export function datesOfWeek(date: string): string[] {
   return WEEKDAYS.map((_, index) => dayAfter(monday, index))
 }
 
-/** The days from the session before to this one. Without suggested days, they spread evenly. */
-function daysBefore(sessions: readonly PlanSession[], index: number): number {
-  const day = sessions[index]?.day
-  const previous = sessions.at(index - 1)?.day
-  return day === undefined || previous === undefined
-    ? Math.max(1, Math.floor(7 / sessions.length))
-    : (day - previous + 7) % 7 || 7
+/** The days from the session before to each one. Where the suggested days don't make a week, they spread evenly. */
+function gapsOf(sessions: readonly PlanSession[]): number[] {
+  const between = (days: readonly number[]): number[] =>
+    days.map((day, index) => (day - (days.at(index - 1) ?? day) + 7) % 7 || 7)
+  const suggested = sessions.flatMap(({ day }) => day ?? [])
+  const gaps = between(suggested)
+  if (suggested.length === sessions.length && gaps.reduce((sum, gap) => sum + gap, 0) === 7)
+    return gaps
+  return sessions.length > 7
+    ? sessions.map(() => 1)
+    : between(sessions.map((_, index) => Math.floor(index * 7 / sessions.length)))
 }
 
 /**
@@ -43,10 +47,11 @@ export function suggestedDates(active: ActivePlan, today: string, lastTrained?: 
     ...Array.from({ length: laterWeeks }).flatMap(() => indexes),
   ]
   const hasBegun = active.week > 1 || active.doneSessionIds.length > 0
+  const gaps = gapsOf(sessions)
   const dates: string[] = []
   for (const index of toCome.slice(0, WEEKDAYS.length)) {
     const previous = dates.at(-1) ?? (hasBegun ? lastTrained : undefined)
-    const due = previous === undefined ? today : dayAfter(previous, daysBefore(sessions, index))
+    const due = previous === undefined ? today : dayAfter(previous, gaps[index] ?? 1)
     dates.push(due < today ? today : due)
   }
   return dates

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react'
 import { View } from 'react-native'
 
 import { Screen } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
 import { SPACE } from '@/config/tokens'
 import { useTrainingSettings } from '@/hooks/queries/use-training-settings'
 import { useCoveredField } from '@/hooks/use-covered-field'
@@ -52,6 +53,9 @@ export function PlanEditor({ source, library }: { source: EditSource, library: E
       <Screen bar={<EditorBar onSave={save} isSaving={isSaving} />} footer={<AddButtons />} scrollRef={scrollRef}>
         <View ref={contentRef} style={{ gap: SPACE.md }}>
           <PlanHeader />
+          {source.subject.copyOf !== undefined && (
+            <Text variant="small" color="secondary">A copy repeats week 1, without later phases.</Text>
+          )}
           <SessionTabs />
           <SessionEditor />
           <PlanCheck />
