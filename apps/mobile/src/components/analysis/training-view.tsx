@@ -28,7 +28,8 @@ export function TrainingView(): ReactElement {
   return (
     <>
       <WeeklyCard days={days} figure="workouts" />
-      <WeeklyCard days={days} figure={days.some(day => day.volumeKg > 0) ? 'volumeKg' : 'minutes'} />
+      {days.some(day => day.volumeKg > 0) && <WeeklyCard days={days} figure="volumeKg" />}
+      {days.some(day => day.volumeKg === 0) && <WeeklyCard days={days} figure="minutes" />}
       <BestWeights />
     </>
   )
