@@ -39,6 +39,15 @@ async function register(origin: string, credentials: Credentials): Promise<strin
   return (await (await fetch(`${origin}/auth/token`, { method: 'POST', body: grant })).json()).access_token
 }
 
+/** Moves the trial's end back by so many days. */
+export async function ageAccount(origin: string, email: string, days: number) {
+  const headers = { 'content-type': 'application/json' }
+  const body = JSON.stringify({ email, days })
+  const reply = await fetch(`${origin}/test/age-account`, { method: 'POST', headers, body })
+  if (!reply.ok)
+    throw new Error(`Ageing the account: ${reply.status} ${await reply.text()}`)
+}
+
 /** An account in its trial that has answered the onboarding. */
 export async function createAccount(origin: string, profile: ProfileChange = {}): Promise<Account> {
   const credentials = newCredentials()
@@ -52,6 +61,6 @@ export async function createAccount(origin: string, profile: ProfileChange = {})
   }
   const { userId } = (await call('POST', '/auth/session', {})).profile
   await call('PATCH', '/profile', { goal: 'build_muscle', level: 'beginner', daysPerWeek: 3, ...profile })
-  const age = (days: number) => call('POST', '/test/age-account', { email: credentials.email, days })
+  const age = (days: number) => ageAccount(origin, credentials.email, days)
   return { ...credentials, userId, call, age }
 }

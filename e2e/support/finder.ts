@@ -2,7 +2,7 @@ import { expect } from '@playwright/test'
 
 import type { Locator, Page } from '@playwright/test'
 
-interface Answers {
+export interface Answers {
   goal?: string
   level?: string
   days?: number
