@@ -1,6 +1,9 @@
 import type { Gear } from '../model/vocabulary'
 import type { Exercise, OwnExercise } from './schema'
 
+/** Where the bundled animations are served. A video anywhere else is an editor's. */
+export const ANIMATED_CLIPS_PATH = '/media/exercises/'
+
 export type ExerciseLibrary = ReadonlyMap<string, Exercise>
 
 /** A deleted own exercise counts as retired, so that plans which use it still play. */

@@ -1,3 +1,4 @@
+import { ANIMATED_CLIPS_PATH } from '@workout-plan/core/exercise/library'
 import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '@workout-plan/core/model/labels'
 
 import { Badge } from '@/components/ui/badge'
@@ -23,7 +24,9 @@ export function ExerciseGuide({ exercise, named }: ExerciseGuideProps): ReactEle
       {videoUrl !== '' && (
         <Stack gap="xs">
           <ExerciseClip videoUrl={videoUrl} name={name} />
-          <Text variant="caption" color="muted" center>Animated demonstration</Text>
+          {videoUrl.startsWith(ANIMATED_CLIPS_PATH) && (
+            <Text variant="caption" color="muted" center>Animated demonstration</Text>
+          )}
         </Stack>
       )}
       <Stack gap="sm">
