@@ -7,6 +7,8 @@ import { signedInStore } from './signed-in-store'
 import { closeWorkout, dispatchWorkout, openWorkout, runningWorkout } from './workout-store'
 
 jest.mock('@/lib/toast')
+// A tick asks for frames, which would otherwise come after the tests have ended.
+jest.useFakeTimers()
 
 const SWAP = { type: 'swap', itemId: 'bench', briefing: briefing('press') }
 
