@@ -88,7 +88,7 @@ export function dispatchWorkout(action: WorkoutAction): boolean {
     return stored
   useWorkoutStore.setState({ workout })
   if (action.type === 'tick')
-    requestAnimationFrame(() => requestAnimationFrame(show))
+    requestAnimationFrame(() => setTimeout(show))
   else
     show()
   return stored

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/icon'
 import { mediaUrl } from '@/config/env'
 import { useTheme } from '@/hooks/use-theme'
 
+import { shared } from '@/components/ui/shared-style'
 import type { Exercise } from '@workout-plan/core/exercise/schema'
 import type { ReactElement } from 'react'
 
@@ -18,9 +19,9 @@ interface ExerciseThumbProps {
 /** The icon beneath shows for own exercises, and offline for a picture that is not cached. */
 export function ExerciseThumb({ exercise, size = 44 }: ExerciseThumbProps): ReactElement {
   const { colors } = useTheme()
-  const circle = { width: size, height: size, borderRadius: size / 2 }
+  const circle = shared({ width: size, height: size, borderRadius: size / 2 })
   return (
-    <View aria-hidden style={[circle, styles.frame, { backgroundColor: colors.input }]}>
+    <View aria-hidden style={[circle, styles.frame, shared({ backgroundColor: colors.input })]}>
       <Icon name="barbell-outline" size={size / 2} color="muted" />
       {!!exercise?.thumbUrl && (
         <Image

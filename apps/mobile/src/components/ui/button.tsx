@@ -7,6 +7,7 @@ import { Icon } from './icon'
 import { Tappable } from './tappable'
 import { Text } from './text'
 
+import { shared } from './shared-style'
 import type { IconName } from './icon'
 import type { TappableProps } from './tappable'
 import type { ColorName } from '@/config/tokens'
@@ -62,7 +63,7 @@ export function Button(props: ButtonProps): ReactElement {
         styles.pill,
         small ? styles.small : styles.regular,
         grow && [styles.grow, largeText && styles.ownLine],
-        fill && { backgroundColor: colors[fill] },
+        fill && shared({ backgroundColor: colors[fill] }),
         style,
       ]}
       {...rest}
@@ -87,7 +88,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
   const { fill, ink } = VARIANTS[variant]
   return (
     <Tappable
-      style={[styles.pill, { width: size, height: size }, fill && { backgroundColor: colors[fill] }, style]}
+      style={[styles.pill, shared({ width: size, height: size, backgroundColor: fill && colors[fill] }), style]}
       {...rest}
     >
       <Icon name={icon} color={color ?? ink} size={size / 2} />

@@ -5,6 +5,7 @@ import { useTheme } from '@/hooks/use-theme'
 
 import { Tappable } from './tappable'
 
+import { shared } from './shared-style'
 import type { TappableProps } from './tappable'
 import type { ColorName } from '@/config/tokens'
 import type { ReactElement } from 'react'
@@ -14,10 +15,10 @@ const styles = StyleSheet.create({ card: { borderRadius: RADIUS.xl, padding: SPA
 
 export function Card({ fill = 'card', style, ...rest }: ViewProps & { fill?: ColorName }): ReactElement {
   const { colors } = useTheme()
-  return <View style={[styles.card, { backgroundColor: colors[fill] }, style]} {...rest} />
+  return <View style={[styles.card, shared({ backgroundColor: colors[fill] }), style]} {...rest} />
 }
 
 export function TappableCard({ style, ...rest }: TappableProps): ReactElement {
   const { colors } = useTheme()
-  return <Tappable style={[styles.card, { backgroundColor: colors.card }, style]} {...rest} />
+  return <Tappable style={[styles.card, shared({ backgroundColor: colors.card }), style]} {...rest} />
 }

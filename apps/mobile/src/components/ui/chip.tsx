@@ -7,6 +7,7 @@ import { Icon } from './icon'
 import { Tappable } from './tappable'
 import { Text } from './text'
 
+import { shared } from './shared-style'
 import type { IconName } from './icon'
 import type { TappableProps } from './tappable'
 import type { ReactElement, ReactNode } from 'react'
@@ -49,7 +50,7 @@ export function Chip(props: ChipProps): ReactElement {
       style={styles.target}
       {...rest}
     >
-      <View style={[styles.chip, { backgroundColor: selected ? colors.accentFill : colors.input }]}>
+      <View style={[styles.chip, shared({ backgroundColor: selected ? colors.accentFill : colors.input })]}>
         {icon && <Icon name={icon} size={16} color={ink} />}
         <Text variant="small" weight="medium" color={ink}>{label}</Text>
         {count !== undefined && <Text variant="small" color={selected ? ink : 'secondary'} tabular>{count}</Text>}

@@ -11,22 +11,24 @@ export interface Deferred<Props> {
 
 /** Loads a component's code at its first use. React.lazy would do, but Suspense holds every reveal for 300 ms. */
 export function deferred<Props extends object>(load: () => Promise<ComponentType<Props>>): Deferred<Props> {
-  const loading = createStore<{ Loaded?: ComponentType<Props> }>(() => ({}))
+  const loading = createStore<{ Component?: ComponentType<Props> }>(() => ({}))
 
   async function preload(): Promise<void> {
-    loading.setState({ Loaded: await load() })
+    const Component = await load()
+    if (Component !== loading.getState().Component)
+      loading.setState({ Component })
   }
 
   function DeferredComponent(props: Props): ReactElement | null {
-    const { Loaded } = useStore(loading)
+    const shown = useStore(loading)
     const [failure, setFailure] = useState<Error>()
     useEffect(() => {
-      if (!Loaded)
+      if (!shown.Component)
         preload().catch(setFailure)
-    }, [Loaded])
+    }, [shown])
     if (failure)
       throw failure
-    return Loaded ? <Loaded {...props} /> : null
+    return shown.Component ? <shown.Component {...props} /> : null
   }
 
   return Object.assign(DeferredComponent, { preload })

@@ -1,7 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons'
+import { Text } from 'react-native'
 
 import { useTheme } from '@/hooks/use-theme'
 
+import { shared } from './shared-style'
 import type { ColorName } from '@/config/tokens'
 import type { ReactElement } from 'react'
 
@@ -16,5 +18,10 @@ interface IconProps {
 /** Decoration: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
   const { colors } = useTheme()
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />
+  // The font is loaded at launch, which spares each icon the library's two wrapping components.
+  const fontFamily = Ionicons.getFontFamily()
+  const glyph = shared({ fontFamily, fontSize: size, color: colors[color], userSelect: 'none' })
+  return (
+    <Text aria-hidden allowFontScaling={false} style={glyph}>{String.fromCodePoint(+Ionicons.glyphMap[name])}</Text>
+  )
 }

@@ -9,6 +9,7 @@ import { Icon } from './icon'
 import { Row, Stack } from './layout'
 import { Text, typeStyle } from './text'
 
+import { shared } from './shared-style'
 import type { ReactElement, Ref } from 'react'
 import type { TextInputProps } from 'react-native'
 
@@ -39,7 +40,7 @@ export interface InputProps extends TextInputProps {
 export function Input({ label, invalid, style, ...rest }: InputProps): ReactElement {
   const { colors, isDark } = useTheme()
   const borderColor = invalid ? colors.danger : 'transparent'
-  const paint = { color: colors.text, backgroundColor: colors.input, borderColor }
+  const paint = shared({ color: colors.text, backgroundColor: colors.input, borderColor })
   return (
     <TextInput
       aria-label={label}

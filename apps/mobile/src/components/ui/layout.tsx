@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { SPACE } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
 
+import { shared } from './shared-style'
 import type { ReactElement } from 'react'
 import type { ViewProps, ViewStyle } from 'react-native'
 
@@ -25,11 +26,11 @@ const styles = StyleSheet.create({
 })
 
 export function Stack({ gap = 'md', grow, style, ...rest }: StackProps): ReactElement {
-  return <View style={[gap !== 'none' && { gap: SPACE[gap] }, grow && styles.grow, style]} {...rest} />
+  return <View style={[gap !== 'none' && shared({ gap: SPACE[gap] }), grow && styles.grow, style]} {...rest} />
 }
 
 export function Row({ gap = 'sm', wrap, align = 'center', justify, style, ...rest }: RowProps): ReactElement {
-  const alignment = { alignItems: align, justifyContent: justify }
+  const alignment = shared({ alignItems: align, justifyContent: justify })
   return <Stack gap={gap} style={[styles.row, alignment, wrap && styles.wrap, style]} {...rest} />
 }
 

@@ -1,10 +1,16 @@
-import { Platform, Pressable } from 'react-native'
+import { Platform, Pressable, StyleSheet } from 'react-native'
 
 import { TOUCH_SIZE } from '@/config/tokens'
 import { pressHaptic } from '@/lib/haptics'
 
 import type { ReactElement } from 'react'
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native'
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.4 },
+})
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** The accessible name. */
@@ -25,12 +31,7 @@ export function Tappable({ label, onPress, role = 'button', disabled, style, ...
         pressHaptic()
         onPress()
       }}
-      style={({ pressed }) => [
-        { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
-        style,
-        pressed && { opacity: 0.7 },
-        disabled && { opacity: 0.4 },
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />
   )

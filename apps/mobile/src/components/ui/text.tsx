@@ -1,9 +1,10 @@
-import { Text as NativeText } from 'react-native'
+import { Text as NativeText, StyleSheet } from 'react-native'
 
 import { FONTS, TYPE } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
 import { FONT_SIZE_FACTOR } from '@/lib/text-scale'
 
+import { shared } from './shared-style'
 import type { ColorName, TypeName } from '@/config/tokens'
 import type { ReactElement } from 'react'
 import type { TextProps as NativeTextProps, TextStyle } from 'react-native'
@@ -19,10 +20,12 @@ const MAX_SCALE: Record<TypeName, number> = {
   caption: 2,
 }
 
+const styles = StyleSheet.create({ center: { textAlign: 'center' }, tabular: { fontVariant: ['tabular-nums'] } })
+
 export function typeStyle(variant: TypeName, maxScale = MAX_SCALE[variant]): TextStyle {
   const { fontFamily, fontSize, lineHeight } = TYPE[variant]
   const factor = Math.min(FONT_SIZE_FACTOR, maxScale)
-  return { fontFamily, fontSize: fontSize * factor, lineHeight: lineHeight * factor }
+  return shared({ fontFamily, fontSize: fontSize * factor, lineHeight: lineHeight * factor })
 }
 
 export interface TextProps extends NativeTextProps {
@@ -44,10 +47,10 @@ export function Text(props: TextProps): ReactElement {
       maxFontSizeMultiplier={maxScale ?? MAX_SCALE[variant]}
       style={[
         typeStyle(variant, maxScale),
-        { color: colors[color], flexShrink: 1 },
-        weight && { fontFamily: FONTS[weight] },
-        center && { textAlign: 'center' },
-        tabular && { fontVariant: ['tabular-nums'] },
+        shared({ color: colors[color], flexShrink: 1 }),
+        weight && shared({ fontFamily: FONTS[weight] }),
+        center && styles.center,
+        tabular && styles.tabular,
         style,
       ]}
       {...rest}
