@@ -116,7 +116,8 @@ function passesFilters(exercise: Exercise, { muscle, equipment, gear }: Exercise
  * Fuse runs over the distinct words, and only for a word that is not spelt as it stands, which keeps a keystroke cheap.
  */
 export function createExerciseSearch(exercises: Iterable<Exercise>): ExerciseSearch {
-  const alphabet = [...exercises].filter(exercise => !exercise.retired)
+  const alphabet = [...exercises]
+    .filter(exercise => !exercise.retired)
     .sort((a, b) => a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1)
   const entries = [...alphabet].sort((a, b) => rarity(a) - rarity(b)).map(toEntry)
   const singleWords = new Set(entries.flatMap(({ labels, tags }) => [...tags, ...labels.flatMap(({ words }) => words)]))

@@ -1,6 +1,6 @@
 import { formatCounter } from './places'
 import { isIntervalRun } from './reading'
-import { describeEffort, comingEffort } from './script'
+import { comingEffort, describeEffort } from './script'
 import { advanceTimer, isFinished, phaseEndsAt } from './timer'
 
 import type { NamedPlace, Script } from './script'

@@ -2,10 +2,10 @@ import { Image } from 'expo-image'
 import { StyleSheet, View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
+import { shared } from '@/components/ui/shared-style'
 import { mediaUrl } from '@/config/env'
 import { useTheme } from '@/hooks/use-theme'
 
-import { shared } from '@/components/ui/shared-style'
 import type { Exercise } from '@workout-plan/core/exercise/schema'
 import type { ReactElement } from 'react'
 

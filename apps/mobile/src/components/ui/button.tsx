@@ -4,10 +4,10 @@ import { RADIUS, SPACE, TOUCH_SIZE } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
 
 import { Icon } from './icon'
+import { shared } from './shared-style'
 import { Tappable } from './tappable'
 import { Text } from './text'
 
-import { shared } from './shared-style'
 import type { IconName } from './icon'
 import type { TappableProps } from './tappable'
 import type { ColorName } from '@/config/tokens'

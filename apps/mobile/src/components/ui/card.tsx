@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native'
 import { RADIUS, SPACE } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
 
+import { shared } from './shared-style'
 import { Tappable } from './tappable'
 
-import { shared } from './shared-style'
 import type { TappableProps } from './tappable'
 import type { ColorName } from '@/config/tokens'
 import type { ReactElement } from 'react'

@@ -4,6 +4,7 @@ import { Text } from 'react-native'
 import { useTheme } from '@/hooks/use-theme'
 
 import { shared } from './shared-style'
+
 import type { ColorName } from '@/config/tokens'
 import type { ReactElement } from 'react'
 

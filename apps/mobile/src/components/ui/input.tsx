@@ -7,9 +7,9 @@ import { useTheme } from '@/hooks/use-theme'
 import { IconButton } from './button'
 import { Icon } from './icon'
 import { Row, Stack } from './layout'
+import { shared } from './shared-style'
 import { Text, typeStyle } from './text'
 
-import { shared } from './shared-style'
 import type { ReactElement, Ref } from 'react'
 import type { TextInputProps } from 'react-native'
 

@@ -4,6 +4,7 @@ import { SPACE } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
 
 import { shared } from './shared-style'
+
 import type { ReactElement } from 'react'
 import type { ViewProps, ViewStyle } from 'react-native'
 

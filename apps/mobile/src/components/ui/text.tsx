@@ -5,6 +5,7 @@ import { useTheme } from '@/hooks/use-theme'
 import { FONT_SIZE_FACTOR } from '@/lib/text-scale'
 
 import { shared } from './shared-style'
+
 import type { ColorName, TypeName } from '@/config/tokens'
 import type { ReactElement } from 'react'
 import type { TextProps as NativeTextProps, TextStyle } from 'react-native'
