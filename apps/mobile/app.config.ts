@@ -58,7 +58,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#000000' },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#09090B' },
     googleServicesFile: hasFirebase ? FIREBASE_FILES.android : undefined,
     // Without it, Android may deliver the end of a rest minutes late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
@@ -67,7 +67,7 @@ const config: ExpoConfig = {
   web: { favicon: './assets/favicon.png', output: 'single' },
   experiments: { reactCompiler: true },
   plugins: [
-    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: '#000000' }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: '#09090B' }],
     ['expo-secure-store', { faceIDPermission: false }],
     // Android draws a notification's icon as a silhouette, which makes the app's own icon a plain square.
     ['expo-notifications', { icon: './assets/notification-icon.png' }],

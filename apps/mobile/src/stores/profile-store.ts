@@ -5,8 +5,6 @@ import { createAccountStore } from './account-store'
 import type { Profile } from '@workout-plan/core/account/schema'
 import type { ProfileChange } from '@workout-plan/core/api/schema'
 
-export type Preferences = Pick<Profile, 'goal' | 'level' | 'daysPerWeek' | 'unit'>
-
 interface ProfileState {
   profile: Profile | null
   /** Made on this device and not yet acknowledged by the backend. */

@@ -10,7 +10,6 @@ export const FRONT: View = [66, 8]
 export const BEHIND: View = [-40, 10]
 export const SIDE_BEHIND: View = [-20, 10]
 export const ABOVE: View = [28, 22]
-export const ABOVE_BEHIND: View = [-28, 26]
 
 /** Where the thumbs point. */
 export const OVERHAND: Vec = [0, 0, -1]
