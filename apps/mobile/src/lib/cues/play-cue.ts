@@ -3,6 +3,7 @@ import * as Speech from 'expo-speech'
 import { Platform } from 'react-native'
 
 import { reportError } from '../crash-reports'
+import { mayVibrate } from './may-vibrate'
 import { mixWithMusic, playSound } from './sounds'
 
 import type { Cue, Signal } from '@workout-plan/core/timer/cues'
@@ -40,7 +41,7 @@ async function playAloud({ signal, words }: Cue): Promise<void> {
 
 /** A cue that fails, as during a phone call, never disturbs the timer. */
 export function playCue({ signal, words }: Cue, { sounds, voice, vibration }: CueChannels): void {
-  if (signal && vibration)
+  if (signal && vibration && mayVibrate())
     VIBRATIONS[signal]().catch(reportError)
   playAloud({ signal: sounds ? signal : undefined, words: voice ? words : undefined }).catch(reportError)
 }

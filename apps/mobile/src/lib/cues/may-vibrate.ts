@@ -1,0 +1,3 @@
+export function mayVibrate(): boolean {
+  return true
+}
