@@ -1,5 +1,5 @@
 import { expectAccessible } from './support/accessibility'
-import { addExercises, dragBy, expectOrder, field, fromMenu, openEditor, openNewPlan, savePlan } from './support/editor'
+import { addExercises, dragBy, dragHandle, expectOrder, field, fromMenu, openEditor, openNewPlan, savePlan } from './support/editor'
 import { button } from './support/player'
 import { samplePlan } from './support/samples'
 import { seed } from './support/seed'
@@ -38,7 +38,7 @@ test.describe('editing a plan', { tag: '@editor' }, () => {
     // The first row is then off the screen, so the list has to scroll under the finger.
     await page.setViewportSize({ width: 320, height: 568 })
     await button(page, 'Reorder or select exercises').click()
-    await dragBy(page.getByLabel('Drag Calf raise'), { y: -330 }, page.getByText(/^Drag by the handle/))
+    await dragBy(await dragHandle(page, 'Calf raise'), { y: -330 }, page.getByText(/^Drag by the handle/))
     await expectOrder(page, moved)
     await expectAccessible(page)
     await button(page, 'Done').click()
@@ -63,7 +63,7 @@ test.describe('editing a plan', { tag: '@editor' }, () => {
     await fromMenu(page, 'Session options', 'Move earlier')
     await expect(sessionTabs(page)).toHaveText([/^Chest/, /^A/, /^B/])
     await fromMenu(page, 'Session options', 'Reorder sessions')
-    await dragBy(page.getByLabel('Drag B'), { y: -150 })
+    await dragBy(await dragHandle(page, 'B'), { y: -150 })
     await button(page, 'Done').click()
     await expect(sessionTabs(page)).toHaveText([/^B/, /^Chest/, /^A/])
     await fromMenu(page, 'Session options', 'Delete session')

@@ -53,6 +53,13 @@ export async function savePlan(page: Page) {
   await expect(page.getByLabel('Plan name')).toBeHidden()
 }
 
+/** The list takes no drag until it has measured its rows and laid them out itself. */
+export async function dragHandle(page: Page, name: string) {
+  const handle = page.getByLabel(`Drag ${name}`)
+  await expect(page.locator('[style*="position: absolute"]').filter({ has: handle })).toBeAttached()
+  return handle
+}
+
 /** A finger lands on the target, moves by so much and lifts, once `until` has scrolled into view. */
 export async function dragBy(target: Locator, by: { x?: number, y?: number }, until?: Locator) {
   const page = target.page()
