@@ -40,11 +40,21 @@ function useHits(catalogue: readonly PlanSummary[], query: string): Map<string, 
   return useMemo(() => search?.(query), [search, query])
 }
 
+function createCounter(pool: readonly PlanSummary[], filters: PlanFilters, seeker: Seeker): Filtering['count'] {
+  const known: { [K in FilterKey]?: unknown } = {}
+  return <K extends FilterKey>(key: K) => (known[key] ??= countOptions(pool, key, filters, seeker)) as OptionCounts<K>
+}
+
 export function useFinder(catalogue: readonly PlanSummary[], seeker: Seeker): Finder {
   const [filters, setFilters] = useState(() => openingFilters(seeker))
   const [query, setQuery] = useState('')
   const hits = useHits(catalogue, useDeferredValue(query))
-  const pool = searched({ catalogue, hits })
+  // The list changes first, and the counts follow a frame later.
+  const counted = useDeferredValue(filters)
+  const count = useMemo(
+    () => createCounter(searched({ catalogue, hits }), counted, seeker),
+    [catalogue, hits, counted, seeker],
+  )
   return {
     seeker,
     filters,
@@ -52,7 +62,7 @@ export function useFinder(catalogue: readonly PlanSummary[], seeker: Seeker): Fi
     setQuery,
     findings: findPlans({ catalogue, seeker, filters, hits }),
     hitCount: hits?.size,
-    count: key => countOptions(pool, key, filters, seeker),
+    count,
     change: change => setFilters(present => ({ ...present, ...change })),
     clearFilters: () => setFilters({}),
     reset() {

@@ -15,7 +15,7 @@ import { workoutNow } from '@/lib/workout-clock'
 import { cueSettingsStore } from './cue-settings-store'
 import { createDeviceStore } from './device-store'
 import { showFinishedRun } from './finished-run-store'
-import { dispatchWorkout, runningWorkout, useWorkoutStore } from './workout-store'
+import { dispatchWorkout, onWorkoutShown, runningWorkout } from './workout-store'
 
 import type { Alert } from '@workout-plan/core/timer/alerts'
 import type { Timer } from '@workout-plan/core/timer/timer'
@@ -108,9 +108,9 @@ export function driveTimer(): () => void {
 
   loadSounds()
   setTimerNotifications([])
-  const unsubscribes = [useWorkoutStore.subscribe(follow), cueSettingsStore.subscribe(follow)]
+  const unsubscribes = [onWorkoutShown(follow), cueSettingsStore.subscribe(follow)]
   const appState = AppState.addEventListener('change', (state) => {
-    pulse()
+    follow()
     setTimerNotifications(state === 'active' ? [] : alertsForAbsence())
   })
   follow()

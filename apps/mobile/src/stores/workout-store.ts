@@ -37,6 +37,9 @@ function show(): void {
   useShown.setState(shown => ({ workout: runningWorkout() ?? shown.workout }))
 }
 
+/** Tells of each change once it is shown, so that no listener holds up a tick. */
+export const onWorkoutShown = useShown.subscribe
+
 signedInStore.subscribe((userId) => {
   useWorkoutStore.setState(load(userId), true)
   show()

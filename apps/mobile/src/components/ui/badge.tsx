@@ -4,6 +4,7 @@ import { RADIUS, SPACE } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
 
 import { Icon } from './icon'
+import { shared } from './shared-style'
 import { Text } from './text'
 
 import type { IconName } from './icon'
@@ -32,8 +33,9 @@ interface BadgeProps {
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const { colors } = useTheme()
   const ink = tone === 'neutral' ? 'secondary' : tone
+  const fill = tone === 'neutral' ? 'input' : `${tone}Tint` as const
   return (
-    <View style={[styles.badge, { backgroundColor: colors[tone === 'neutral' ? 'input' : `${tone}Tint` as const] }]}>
+    <View style={[styles.badge, shared({ backgroundColor: colors[fill] })]}>
       {icon && <Icon name={icon} size={12} color={ink} />}
       <Text variant="caption" weight="medium" color={ink}>{label}</Text>
     </View>
