@@ -33,7 +33,7 @@ interface OptionProps {
 function Option({ name, value, count, selected, onChange }: OptionProps): ReactElement {
   const label = value === undefined ? 'Any' : optionLabel(name, value)
   const choose = (): void => onChange({ [name]: value })
-  return <Chip role="radio" label={label} count={count} selected={selected} onPress={choose} />
+  return <Chip prompt role="radio" label={label} count={count} selected={selected} onPress={choose} />
 }
 
 /** The options of one filter, each with the number of plans that it leaves. */

@@ -59,6 +59,7 @@ export function PlanFinder({ catalogue, seeker }: { catalogue: PlanSummary[], se
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
   const finder = useFinder(catalogue, seeker)
+  const { setQuery } = finder
   const [comparing, setComparing] = useState<{ first?: PlanSummary }>()
   const listRef = useRef<FlashListRef<ResultRow>>(null)
   const [filtersBefore, setFiltersBefore] = useState<PlanFilters>()
@@ -66,7 +67,7 @@ export function PlanFinder({ catalogue, seeker }: { catalogue: PlanSummary[], se
   // The search and the full filters can be reached from far down the list, where their result would be out of sight.
   const showTop = (): void => listRef.current?.scrollToOffset({ offset: 0, animated: false })
   function search(query: string): void {
-    finder.setQuery(query)
+    setQuery(query)
     showTop()
   }
   function closeFilters(): void {
@@ -111,7 +112,7 @@ export function PlanFinder({ catalogue, seeker }: { catalogue: PlanSummary[], se
         ref={listRef}
         testID="plan-list"
         data={resultRows(finder)}
-        drawDistance={120}
+        drawDistance={60}
         maintainVisibleContentPosition={KEEP_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -10,6 +10,7 @@ import { SPACE } from '@/config/tokens'
 import { useLibrary } from '@/hooks/queries/use-library'
 import { useRecentExerciseIds } from '@/hooks/queries/use-recent-exercises'
 import { useTrainingSettings } from '@/hooks/queries/use-training-settings'
+import { useTopFirst } from '@/hooks/use-top-first'
 
 import { PickerFilters } from './picker-filters'
 import { PickerRow } from './picker-row'
@@ -27,6 +28,7 @@ type Line = string | Exercise
 const MOST_SUGGESTED = 6
 /** Every row that is drawn changes with a keystroke, seen or not. */
 const ROWS_AHEAD_PX = 80
+const ROWS_ABOVE_KEYBOARD = 6
 const NO_ANCHORING = { disabled: true }
 
 const styles = StyleSheet.create({
@@ -51,6 +53,12 @@ function withShortList(found: Exercise[], heading: string, ids: readonly string[
   return first.length === 0 ? found : [heading, ...first, ...(others.length > 0 ? ['More exercises', ...others] : [])]
 }
 
+function openingLines(found: Exercise[], suggested: readonly Exercise[] = [], recent: readonly string[] = []): Line[] {
+  return suggested.length > 0
+    ? withShortList(found, 'Suggested', suggested.slice(0, MOST_SUGGESTED).map(exercise => exercise.id))
+    : withShortList(found, 'Recent', recent)
+}
+
 interface PickerResultsProps {
   text: string
   suggested: readonly Exercise[] | undefined
@@ -71,14 +79,12 @@ export function PickerResults(props: PickerResultsProps): ReactElement {
   const listRef = useRef<FlashListRef<Line>>(null)
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [text])
 
+  const found = library ? searchOf(library)({ text, ...filters }) : []
+  const isSearching = text.trim() !== ''
+  const lines = useTopFirst(isSearching ? found : openingLines(found, suggested, recentIds), ROWS_ABOVE_KEYBOARD)
   if (!library || !recentIds)
     return <View style={styles.padded}><Skeleton heights={[36, 36, 56, 56, 56, 56]} /></View>
 
-  const found = searchOf(library)({ text, ...filters })
-  const shortList = suggested?.length
-    ? { heading: 'Suggested', ids: suggested.slice(0, MOST_SUGGESTED).map(exercise => exercise.id) }
-    : { heading: 'Recent', ids: recentIds }
-  const isSearching = text.trim() !== ''
   const isFiltered = Object.values(filters).some(Boolean)
   const nothingFound = isFiltered
     ? { hint: 'Filters are on.', action: { label: 'Clear filters', onPress: () => setFilters({}) } }
@@ -89,7 +95,7 @@ export function PickerResults(props: PickerResultsProps): ReactElement {
   return (
     <FlashList
       ref={listRef}
-      data={isSearching ? found : withShortList(found, shortList.heading, shortList.ids)}
+      data={lines}
       getItemType={line => typeof line}
       renderItem={({ item: line }) => typeof line === 'string'
         ? <Text role="heading" aria-level={2} variant="small" weight="bold" style={styles.heading}>{line}</Text>

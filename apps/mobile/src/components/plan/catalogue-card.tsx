@@ -3,6 +3,7 @@ import { countOf, LEVEL_LABELS, METHOD_LABELS } from '@workout-plan/core/model/l
 
 import { Icon } from '@/components/ui/icon'
 import { Divider } from '@/components/ui/layout'
+import { shared } from '@/components/ui/shared-style'
 import { useAccess } from '@/hooks/use-access'
 import { useOpenPlan } from '@/hooks/use-open-plan'
 import { useTheme } from '@/hooks/use-theme'
@@ -51,7 +52,7 @@ export function CatalogueCard(props: CatalogueCardProps): ReactElement {
       role={checkbox ? 'checkbox' : 'button'}
       aria-checked={checkbox?.chosen}
       onPress={checkbox?.onToggle ?? (() => open(plan))}
-      style={{ padding: 14, borderWidth: 2, borderColor: outlined ? colors.accentFill : colors.card }}
+      style={shared({ padding: 14, borderWidth: 2, borderColor: outlined ? colors.accentFill : colors.card })}
     >
       {hasVerdict && <Divider />}
       {hasVerdict && <Verdict reasons={reasons} caveats={caveats} />}

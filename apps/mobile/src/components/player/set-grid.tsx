@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
 import { NumberInput } from '@/components/ui/input'
+import { shared } from '@/components/ui/shared-style'
 import { Tappable } from '@/components/ui/tappable'
 import { Text } from '@/components/ui/text'
 import { FONTS, RADIUS, SPACE, TOUCH_SIZE } from '@/config/tokens'
@@ -107,11 +108,12 @@ export function SetTick({ setName, done, isNext, onPress }: SetTickProps): React
   const { fill, edge, ink } = TICKS[done ? 'done' : isNext ? 'next' : 'open']
   return (
     <Tappable
+      prompt
       role="checkbox"
       aria-checked={done}
       label={setName}
       onPress={onPress}
-      style={[grid.tick, styles.edged, { backgroundColor: colors[fill], borderColor: colors[edge] }]}
+      style={[grid.tick, styles.edged, shared({ backgroundColor: colors[fill], borderColor: colors[edge] })]}
     >
       <Icon name="checkmark" size={24} color={ink} />
     </Tappable>

@@ -56,7 +56,7 @@ function StartTimer({ label, onPress }: { label: string, onPress: () => void }):
     return null
   return (
     <Stack gap="xs" style={{ paddingHorizontal: SPACE.xs }}>
-      <Button label="Start timer" aria-label={label} icon="play" onPress={onPress} />
+      <Button prompt label="Start timer" aria-label={label} icon="play" onPress={onPress} />
       <GetReadyChoice />
     </Stack>
   )
