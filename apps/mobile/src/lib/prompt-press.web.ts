@@ -1,5 +1,5 @@
-import type { GestureResponderEvent } from 'react-native'
 import type { TouchHandlers } from './prompt-press'
+import type { GestureResponderEvent } from 'react-native'
 
 const SLOP_PX = 10
 

@@ -91,12 +91,7 @@ export function PlanFinder({ catalogue, seeker }: { catalogue: PlanSummary[], se
         <Row>
           <BackButton />
           <Stack grow>
-            <SearchField
-              label="Search plans"
-              placeholder="Search"
-              value={finder.query}
-              onChangeText={search}
-            />
+            <SearchField label="Search plans" placeholder="Search" value={finder.query} onChangeText={search} />
           </Stack>
           <IconButton
             label={`All filters, ${activeKeys(finder.filters).length} on`}
