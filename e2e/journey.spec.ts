@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format'
 
-import { newCredentials } from './support/account'
-import { authorise, goOffline, openTab } from './support/app'
-import { activateBestMatch, onboard, planCards } from './support/finder'
+import { createAccount, newCredentials } from './support/account'
+import { authorise, goOffline, openTab, signIn } from './support/app'
+import { activateBestMatch, onboard, openFinder, planCards } from './support/finder'
 import { button, finishWorkout, startNextSession } from './support/player'
 import { expect, test } from './support/test'
 
@@ -59,6 +59,17 @@ test('a new user registers, picks a plan and trains offline', { tag: '@journey' 
   await expect(page.getByTestId('active-plan-name')).toHaveText(title)
   await expect(next).not.toHaveText(firstSession)
   await expect(page.getByRole('button', { name: /3 sets/ })).toBeVisible()
+})
+
+test('storage works after a reload cut its first set-up short', async ({ page, baseURL }) => {
+  await page.goto('/')
+  await page.evaluate(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite', { create: true })
+    await pool.getFileHandle('the-only-file', { create: true })
+  })
+  await signIn(page, await createAccount(baseURL!))
+  await openFinder(page)
+  expect(await activateBestMatch(page)).not.toBe('')
 })
 
 test('a second tab waits, and takes over when the first closes', async ({ page, context, user: _ }) => {

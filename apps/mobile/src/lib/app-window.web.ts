@@ -4,9 +4,20 @@ import { maybeCompleteAuthSession } from 'expo-web-browser'
 const LOCK = 'workout-plan'
 // A reloading page holds the lock for a moment longer.
 const HANDOVER_MS = 1000
+const SQLITE_POOL_FILES = 6
 
 export function finishesSignInPopup(): boolean {
   return window.location.pathname === `/${REDIRECT_PATH}` && maybeCompleteAuthSession().type === 'success'
+}
+
+/** expo-sqlite makes its pool of files once. Cut short by a reload, the pool would never have room for a journal. */
+async function completeSqlitePool(): Promise<void> {
+  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite')
+  const names = []
+  for await (const name of pool.keys())
+    names.push(name)
+  for (let spare = names.length; spare < SQLITE_POOL_FILES; spare++)
+    await pool.getFileHandle(`spare-${spare}`, { create: true })
 }
 
 /** Resolves once no other tab runs the app, because SQLite's files open in one tab only. */
@@ -15,7 +26,8 @@ export function claimWindow(onTaken: () => void): Promise<void> {
   return new Promise((resolve) => {
     void navigator.locks.request(LOCK, () => {
       clearTimeout(waiting)
-      resolve()
+      // There is no pool before the first sign-in.
+      completeSqlitePool().then(resolve, () => resolve())
       return new Promise(() => {})
     })
   })
