@@ -13,6 +13,8 @@ import { WorkoutList } from './workout-list'
 
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => {}), ImpactFeedbackStyle: {} }))
 jest.mock('@/components/ui/icon', () => ({ Icon: () => null }))
+// The real clock never runs backwards, and each test's fake time starts afresh.
+jest.mock('@/lib/workout-clock', () => ({ workoutNow: () => Date.now() }))
 jest.mock('./use-set-inputs', () => ({ useSetInputs: jest.fn(jest.requireActual('./use-set-inputs').useSetInputs) }))
 
 const press = name => fireEvent.press(screen.getByRole('checkbox', { name }))
