@@ -2,6 +2,9 @@ import { createAccount } from './support/account'
 import { goOffline, signIn } from './support/app'
 import { isCatalogueCall, PLANS } from './support/catalogue'
 import { activateBestMatch, openFinder, planCards } from './support/finder'
+import { button, tickOf } from './support/player'
+import { samplePlan, withActive } from './support/samples'
+import { seed } from './support/seed'
 import { expect, test } from './support/test'
 
 import type { Route } from '@playwright/test'
@@ -39,6 +42,18 @@ test.describe('the catalogue offline', { tag: '@finder' }, () => {
       await expect(page.getByRole('button', { name: `Show ${PLANS.length} plans` })).toBeVisible()
     })
   }
+
+  test('with no cache yet, a restored plan waits for its exercises', async ({ page, baseURL }) => {
+    await page.route(isCatalogueCall, route => route.abort())
+    const user = await createAccount(baseURL!)
+    await signIn(page, user)
+    await seed(page, user, withActive(samplePlan({ Legs: [{ exerciseId: 'back-squat' }] })))
+    await button(page, 'Start Legs').click()
+    await expect(page.getByText('The exercises have not been downloaded yet.')).toBeVisible()
+    await page.unroute(isCatalogueCall)
+    await button(page, 'Start Legs').click()
+    await expect(tickOf(page, 'Back squat set 1')).toBeVisible()
+  })
 
   test('with no cache yet, it says so and can try again', async ({ page, baseURL }) => {
     await page.route(isCatalogueCall, route => route.abort())

@@ -5,18 +5,22 @@ import { beginWorkout } from '@workout-plan/core/workout/begin'
 import { stepsToday } from '@workout-plan/core/workout/progress'
 
 import { db } from '@/db/database'
+import { readLibrary } from '@/db/library'
 import { readTrainingSettings } from '@/db/training-settings'
 import { readUserPlans } from '@/db/user-plans'
 import { localDate } from '@/lib/dates'
 import { newId } from '@/lib/ids'
+import { showError } from '@/lib/toast'
 import { choose } from '@/stores/dialog-store'
 import { dispatchWorkout, openWorkout, runningWorkout } from '@/stores/workout-store'
 
+import { catalogueArrives } from './queries/use-catalogue-refresh'
 import { useAccess } from './use-access'
 import { useBriefings } from './use-briefings'
 import { useEndWorkout } from './use-end-workout'
 import { useUnit } from './use-profile'
 
+import type { QueryClient } from '@tanstack/react-query'
 import type { ExpertPlan, PlanSession, UserPlan } from '@workout-plan/core/plan/schema'
 import type { Workout } from '@workout-plan/core/workout/workout'
 
@@ -40,6 +44,15 @@ async function wantsToSwitch(running: Workout, { session, plan }: WorkoutStart):
     message: `${running.sessionName} has to end before ${session.name} can start.`,
     options: [{ value: false, label: 'Go back to it' }, { value: true, label: 'End it and start this one' }],
   })
+}
+
+/** A restored plan can be on a new device before its exercises are, and would be logged without their names. */
+async function knowsExercises(client: QueryClient, { session, plan }: WorkoutStart): Promise<boolean> {
+  const library = await client.fetchQuery({ queryKey: ['library'], queryFn: () => readLibrary(db) })
+  const isReady = !plan || session.items.every(item => library.has(item.exerciseId)) || await catalogueArrives(client)
+  if (!isReady)
+    showError('The exercises have not been downloaded yet. Go online once, then start.')
+  return isReady
 }
 
 /** The one way to start any session. It checks access, lets one workout run at a time, and opens the player. */
@@ -86,7 +99,8 @@ export function useStartWorkout(): (start: WorkoutStart) => void {
       const switches = running ? await wantsToSwitch(running, start) : true
       if (switches === false)
         openPlayer()
-      if (switches && await mayUse(start.plan) && (!running || await end('abandon') !== 'kept'))
+      const mayStart = switches && await mayUse(start.plan) && await knowsExercises(client, start)
+      if (mayStart && (!running || await end('abandon') !== 'kept'))
         await begin(start)
     },
   }).mutate

@@ -8,7 +8,15 @@ import { readDocument } from '@/db/documents'
 import { useRefresh } from './use-refresh'
 import { reloadTopics } from './use-stored'
 
-import type { UseQueryResult } from '@tanstack/react-query'
+import type { QueryClient, UseQueryResult } from '@tanstack/react-query'
+
+/** On a new device, waits for the first download. False if that fails. */
+export async function catalogueArrives(client: QueryClient): Promise<boolean> {
+  const isStored = async (): Promise<boolean> => await readDocument(db, 'catalogueRevision') !== undefined
+  if (!await isStored())
+    await client.refetchQueries({ queryKey: ['refresh', 'catalogue'] }, { cancelRefetch: false })
+  return isStored()
+}
 
 export function useCatalogueRefresh(): UseQueryResult<true> {
   const client = useQueryClient()
