@@ -10,6 +10,7 @@
       #root { display: flex; }
       /* A covered screen keeps its size, as on a phone. Without one, FlashList takes its rows for empty and loses its place. */
       #root [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; content-visibility: hidden; }
+      #root[data-covered] { content-visibility: hidden; }
       @media (prefers-color-scheme: dark) { body { background: #000; } }
     </style>
   </head>

@@ -7,3 +7,7 @@ export function finishesSignInPopup(): boolean {
 export async function claimWindow(_onTaken: () => void): Promise<void> {}
 
 export function keepForOffline(): void {}
+
+export function restPage(): () => void {
+  return () => {}
+}

@@ -39,3 +39,15 @@ export function keepForOffline(): void {
   // Either can be refused, as in a private window; the app then works online only.
   void Promise.allSettled([navigator.serviceWorker.register('/sw.js'), navigator.storage.persist()])
 }
+
+let covers = 0
+
+/** Until the returned function is called, the page beneath a full overlay is not painted along with it. */
+export function restPage(): () => void {
+  function count(change: number): void {
+    covers += change
+    document.getElementById('root')?.toggleAttribute('data-covered', covers > 0)
+  }
+  count(1)
+  return () => count(-1)
+}

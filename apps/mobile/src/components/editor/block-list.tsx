@@ -12,6 +12,7 @@ import { Divider, Row, Stack } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { SPACE } from '@/config/tokens'
 import { useWorkbench } from '@/hooks/use-editor'
+import { SCROLL_STYLES } from '@/lib/scroll-styles'
 
 import { blockNames } from './block-names'
 import { ItemRow } from './item-row'
@@ -58,7 +59,7 @@ function BlockHeader({ block, name }: { block: Block, name: string }): ReactElem
 }
 
 const BlockCard = memo(({ block, name }: BlockProps): ReactElement => (
-  <Card style={styles.card}>
+  <Card style={[styles.card, SCROLL_STYLES.skippedOutOfSight]}>
     {name && <BlockHeader block={block} name={name} />}
     {block.items.map((item, index) => (
       <Fragment key={item.id}>

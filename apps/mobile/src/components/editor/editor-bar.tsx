@@ -13,8 +13,8 @@ export function UndoRedo(): ReactElement {
   const canRedo = useEditor(state => state.history.future.length > 0)
   return (
     <Row gap="none">
-      <IconButton label="Undo" icon="arrow-undo-outline" disabled={!canUndo} onPress={editor.undo} />
-      <IconButton label="Redo" icon="arrow-redo-outline" disabled={!canRedo} onPress={editor.redo} />
+      <IconButton prompt label="Undo" icon="arrow-undo-outline" disabled={!canUndo} onPress={editor.undo} />
+      <IconButton prompt label="Redo" icon="arrow-redo-outline" disabled={!canRedo} onPress={editor.redo} />
     </Row>
   )
 }

@@ -43,6 +43,7 @@ const SessionTab = memo(({ session, onShown }: SessionTabProps): ReactElement =>
     : { detail: length, fill: isOpen ? colors.accentFill : colors.card, ink: 'secondary' } as const
   return (
     <Tappable
+      prompt
       role="tab"
       aria-selected={isOpen}
       label={`${sessionName(session)}, ${look.detail}`}

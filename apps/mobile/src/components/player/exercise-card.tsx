@@ -14,6 +14,7 @@ import { Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { SPACE } from '@/config/tokens'
 import { useTrainingSettings } from '@/hooks/queries/use-training-settings'
+import { SCROLL_STYLES } from '@/lib/scroll-styles'
 import { showPlayerSheet } from '@/stores/player-view-store'
 import { dispatchWorkout, runningWorkout, useWorkout } from '@/stores/workout-store'
 
@@ -92,7 +93,7 @@ export function ExerciseCard({ item, gym, seat }: ExerciseCardProps): ReactEleme
   const SetOfItem = isTimed ? TimedSetRow : SetRow
   const name = item.leadsUpTo ? `${exercise.name} warm-up` : exercise.name
   return (
-    <Card role="group" aria-label={name} style={styles.card}>
+    <Card role="group" aria-label={name} style={[styles.card, SCROLL_STYLES.skippedOutOfSight]}>
       <ExerciseHeader item={item} exercise={exercise} gym={gym} seat={seat} />
       {!item.skipped && !item.leadsUpTo && (
         <>

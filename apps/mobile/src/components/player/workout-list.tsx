@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { SectionTitle } from '@/components/ui/section-title'
 import { SPACE } from '@/config/tokens'
 import { useGym } from '@/hooks/use-gym'
+import { SCROLL_STYLES } from '@/lib/scroll-styles'
 import { showPlayerSheet } from '@/stores/player-view-store'
 import { runningWorkout, useWorkout } from '@/stores/workout-store'
 
@@ -62,6 +63,7 @@ export function WorkoutList({ onAbandon }: { onAbandon: () => void }): ReactElem
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       scrollEventThrottle={50}
+      style={SCROLL_STYLES.scroller}
       {...listeners}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>

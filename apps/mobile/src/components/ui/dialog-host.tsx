@@ -45,7 +45,7 @@ export function DialogHost(): ReactElement | null {
       {isMenu && (
         <View>
           {options.map(({ value, ...row }) => (
-            <ListRow key={row.label} {...row} trailing={null} onPress={() => answer(value)} />
+            <ListRow key={row.label} {...row} prompt trailing={null} onPress={() => answer(value)} />
           ))}
         </View>
       )}

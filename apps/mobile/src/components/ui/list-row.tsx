@@ -43,10 +43,12 @@ interface ListRowProps extends Wording {
   /** Replaces the chevron; pass null for none. */
   trailing?: ReactNode
   disabled?: boolean
+  prompt?: boolean
   onPress?: () => void
 }
 
-export function ListRow({ value, leading, trailing, disabled, onPress, ...wording }: ListRowProps): ReactElement {
+export function ListRow(props: ListRowProps): ReactElement {
+  const { value, leading, trailing, disabled, prompt, onPress, ...wording } = props
   const content = (
     <>
       {leading}
@@ -58,7 +60,8 @@ export function ListRow({ value, leading, trailing, disabled, onPress, ...wordin
   if (!onPress)
     return <View style={styles.row}>{content}</View>
   const label = [wording.label, value, wording.hint].filter(Boolean).join(', ')
-  return <Tappable label={label} disabled={disabled} onPress={onPress} style={styles.row}>{content}</Tappable>
+  const control = { label, disabled, prompt, onPress }
+  return <Tappable {...control} style={styles.row}>{content}</Tappable>
 }
 
 interface SwitchRowProps extends Wording {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { COLUMN, SPACE } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
+import { SCROLL_STYLES } from '@/lib/scroll-styles'
 
 import { BackButton } from './back-button'
 import { Row, Stack } from './layout'
@@ -67,7 +68,8 @@ export function Screen(props: ScreenProps): ReactElement {
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="interactive"
-              contentContainerStyle={[styles.content, padding]}
+              style={SCROLL_STYLES.scroller}
+              contentContainerStyle={[styles.content, SCROLL_STYLES.column, padding]}
             >
               {title && <ScreenTitle title={title} actions={back ? undefined : actions} />}
               {children}

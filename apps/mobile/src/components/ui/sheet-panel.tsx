@@ -1,4 +1,5 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { createContext, use, useState } from 'react'
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -12,7 +13,7 @@ import { Row } from './layout'
 import { Overlay } from './overlay'
 import { Text } from './text'
 
-import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet'
+import type { BottomSheetBackgroundProps, BottomSheetFooterProps } from '@gorhom/bottom-sheet'
 import type { ReactElement, ReactNode } from 'react'
 
 export interface SheetProps {
@@ -24,6 +25,7 @@ export interface SheetProps {
 }
 
 const SLIDE = { duration: 200 }
+const USUAL_FOOTER_HEIGHT = 80
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -33,6 +35,7 @@ const styles = StyleSheet.create({
   grip: { width: 36, height: 4, borderRadius: RADIUS.pill },
   content: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
   actions: { marginTop: SPACE.xs },
+  footer: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg },
   title: { flex: 1, marginLeft: TOUCH_SIZE },
 })
 
@@ -47,39 +50,71 @@ function Handle(): ReactElement {
   return <View style={styles.handle}><View style={[styles.grip, { backgroundColor: colors.muted }]} /></View>
 }
 
-export function SheetPanel({ title, onClose, actions, children }: SheetProps): ReactElement {
+// A new footer component would be mounted afresh, so its content arrives by context.
+const FooterContext = createContext<ReactNode>(null)
+
+function Footer(props: BottomSheetFooterProps): ReactElement {
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>
+}
+
+/** The actions stay in view while the rest scrolls, except with large text, where they would leave it no room. */
+function useActions(actions: ReactNode): { inline?: ReactNode, footer?: ReactNode, paddingBottom: number } {
   const { colors, largeText } = useTheme()
+  const { bottom } = useSafeAreaInsets()
+  const [footerHeight, setFooterHeight] = useState(USUAL_FOOTER_HEIGHT + bottom)
+  const paddingBottom = SPACE.lg + bottom
+  const row = actions && <Row gap="md" align="stretch" wrap={largeText} style={styles.actions}>{actions}</Row>
+  if (!row || largeText)
+    return { inline: row, paddingBottom }
+  const footer = (
+    <View
+      style={[styles.footer, { paddingBottom, backgroundColor: colors.card }]}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      {row}
+    </View>
+  )
+  return { footer, paddingBottom: footerHeight + SPACE.xs }
+}
+
+export function SheetPanel({ title, onClose, actions, children }: SheetProps): ReactElement {
+  const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const scrollRef = useFormScroll()
+  const { inline, footer, paddingBottom } = useActions(actions)
+  const sheet = (
+    <BottomSheet
+      enablePanDownToClose
+      onClose={onClose}
+      animationConfigs={SLIDE}
+      backgroundComponent={Paper}
+      handleComponent={Handle}
+      footerComponent={footer ? Footer : undefined}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        <Row gap="none">
+          <Text role="heading" aria-level={2} variant="heading" center style={styles.title}>{title}</Text>
+          <IconButton label="Close" icon="close" color="secondary" onPress={onClose} />
+        </Row>
+        {children}
+        {inline}
+      </BottomSheetScrollView>
+    </BottomSheet>
+  )
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay translucent label={title} onClose={onClose}>
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           <View style={[styles.column, { marginTop: insets.top + SPACE.xxl }]} pointerEvents="box-none">
-            <BottomSheet
-              enablePanDownToClose
-              onClose={onClose}
-              animationConfigs={SLIDE}
-              backgroundComponent={Paper}
-              handleComponent={Handle}
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-            >
-              <BottomSheetScrollView
-                ref={scrollRef}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.content, { paddingBottom: SPACE.lg + insets.bottom }]}
-              >
-                <Row gap="none">
-                  <Text role="heading" aria-level={2} variant="heading" center style={styles.title}>{title}</Text>
-                  <IconButton label="Close" icon="close" color="secondary" onPress={onClose} />
-                </Row>
-                {children}
-                {actions && <Row gap="md" align="stretch" wrap={largeText} style={styles.actions}>{actions}</Row>}
-              </BottomSheetScrollView>
-            </BottomSheet>
+            <FooterContext value={footer}>{sheet}</FooterContext>
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
