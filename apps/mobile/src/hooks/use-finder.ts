@@ -1,24 +1,22 @@
 import { countOptions, openingFilters } from '@workout-plan/core/finder/filters'
 import { findPlans, searched } from '@workout-plan/core/finder/find'
 import { createPlanSearch } from '@workout-plan/core/finder/search'
-import { useDeferredValue, useMemo, useState } from 'react'
+import { createContext, use, useMemo, useState } from 'react'
 
 import { useLibrary } from './queries/use-library'
+import { useAfterPaint } from './use-after-paint'
 
 import type { FilterKey, OptionCounts, PlanFilters, Seeker } from '@workout-plan/core/finder/filters'
 import type { Findings } from '@workout-plan/core/finder/find'
 import type { PlanSummary } from '@workout-plan/core/finder/summary'
 
-export interface Filtering {
+export interface Finder {
   seeker: Seeker
   filters: PlanFilters
   count: <K extends FilterKey>(key: K) => OptionCounts<K>
   change: (change: PlanFilters) => void
   /** Turns every filter off and clears the search. */
   reset: () => void
-}
-
-export interface Finder extends Filtering {
   query: string
   setQuery: (query: string) => void
   findings: Findings
@@ -40,17 +38,17 @@ function useHits(catalogue: readonly PlanSummary[], query: string): Map<string, 
   return useMemo(() => search?.(query), [search, query])
 }
 
-function createCounter(pool: readonly PlanSummary[], filters: PlanFilters, seeker: Seeker): Filtering['count'] {
+function createCounter(pool: readonly PlanSummary[], filters: PlanFilters, seeker: Seeker): Finder['count'] {
   const known: { [K in FilterKey]?: unknown } = {}
   return <K extends FilterKey>(key: K) => (known[key] ??= countOptions(pool, key, filters, seeker)) as OptionCounts<K>
 }
 
-export function useFinder(catalogue: readonly PlanSummary[], seeker: Seeker): Finder {
+export function useFinderState(catalogue: readonly PlanSummary[], seeker: Seeker): Finder {
   const [filters, setFilters] = useState(() => openingFilters(seeker))
   const [query, setQuery] = useState('')
-  const hits = useHits(catalogue, useDeferredValue(query))
+  const hits = useHits(catalogue, useAfterPaint(query))
   // The list changes first, and the counts follow a frame later.
-  const counted = useDeferredValue(filters)
+  const counted = useAfterPaint(filters)
   const count = useMemo(
     () => createCounter(searched({ catalogue, hits }), counted, seeker),
     [catalogue, hits, counted, seeker],
@@ -70,4 +68,13 @@ export function useFinder(catalogue: readonly PlanSummary[], seeker: Seeker): Fi
       setQuery('')
     },
   }
+}
+
+export const FinderContext = createContext<Finder | undefined>(undefined)
+
+export function useFinder(): Finder {
+  const finder = use(FinderContext)
+  if (!finder)
+    throw new Error('This belongs inside the plan finder')
+  return finder
 }

@@ -54,15 +54,7 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'))
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }))
 
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height })
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(600),
-    measureFirstChildLayout: box(0),
-    measureItemLayout: box(150),
-  }
-})
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => jest.requireActual('./list-measures'))
 
 const linkListeners = new Set<(event: { url: string }) => void>()
 const deliverLink = (url: string) => act(() => linkListeners.forEach(listener => listener({ url })))

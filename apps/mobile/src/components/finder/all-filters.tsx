@@ -6,19 +6,15 @@ import { Row, Stack } from '@/components/ui/layout'
 import { Overlay } from '@/components/ui/overlay'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
+import { useFinder } from '@/hooks/use-finder'
 
 import { CHOICE_FILTERS, FilterOptions, FilterSwitch, SWITCH_FILTERS } from './filter-options'
 
-import type { Filtering } from '@/hooks/use-finder'
 import type { ReactElement } from 'react'
 
-interface AllFiltersProps {
-  filtering: Filtering
-  matchCount: number
-  onClose: () => void
-}
-
-export function AllFilters({ filtering, matchCount, onClose }: AllFiltersProps): ReactElement {
+export function AllFilters({ onClose }: { onClose: () => void }): ReactElement {
+  const { findings, reset } = useFinder()
+  const matchCount = findings.matches.length
   return (
     <Overlay label="Filters" onClose={onClose}>
       <Screen
@@ -30,7 +26,7 @@ export function AllFilters({ filtering, matchCount, onClose }: AllFiltersProps):
         )}
         footer={(
           <Row align="stretch">
-            <Button label="Reset" aria-label="Reset all filters" variant="secondary" onPress={filtering.reset} />
+            <Button label="Reset" aria-label="Reset all filters" variant="secondary" onPress={reset} />
             <Button
               grow
               label={matchCount > 0 ? `Show ${countOf(matchCount, 'plan')}` : 'Show nearest'}
@@ -40,12 +36,12 @@ export function AllFilters({ filtering, matchCount, onClose }: AllFiltersProps):
         )}
       >
         <Row wrap style={{ rowGap: 0 }}>
-          {SWITCH_FILTERS.map(name => <FilterSwitch key={name} name={name} filtering={filtering} />)}
+          {SWITCH_FILTERS.map(name => <FilterSwitch key={name} name={name} />)}
         </Row>
         {CHOICE_FILTERS.map(name => (
           <Stack key={name} gap="none">
             <Text role="heading" aria-level={2} weight="bold">{FILTER_LABELS[name]}</Text>
-            <FilterOptions name={name} filtering={filtering} />
+            <FilterOptions name={name} />
           </Stack>
         ))}
       </Screen>

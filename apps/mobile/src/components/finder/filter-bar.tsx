@@ -5,21 +5,21 @@ import { Card } from '@/components/ui/card'
 import { Chip, ChipStrip } from '@/components/ui/chip'
 import { Stack } from '@/components/ui/layout'
 import { SPACE } from '@/config/tokens'
+import { useFinder } from '@/hooks/use-finder'
 
 import { CHOICE_FILTERS, FilterOptions, FilterSwitch, SWITCH_FILTERS } from './filter-options'
 
-import type { Filtering } from '@/hooks/use-finder'
-import type { FilterKey, PlanFilters } from '@workout-plan/core/finder/filters'
+import type { FilterKey } from '@workout-plan/core/finder/filters'
 import type { ReactElement } from 'react'
 
 interface FilterChipProps {
   name: FilterKey
-  value: PlanFilters[FilterKey]
   open: boolean
   onOpen: (name: FilterKey | undefined) => void
 }
 
-function FilterChip({ name, value, open, onOpen }: FilterChipProps): ReactElement {
+function FilterChip({ name, open, onOpen }: FilterChipProps): ReactElement {
+  const value = useFinder().filters[name]
   const chosen = value === undefined ? undefined : optionLabel(name, value)
   return (
     <Chip
@@ -35,21 +35,19 @@ function FilterChip({ name, value, open, onOpen }: FilterChipProps): ReactElemen
 }
 
 /** A chip for each filter. Its options open in place, so that the list changes in sight. */
-export function FilterBar({ filtering, withGoal }: { filtering: Filtering, withGoal: boolean }): ReactElement {
+export function FilterBar({ withGoal }: { withGoal: boolean }): ReactElement {
   const [open, setOpen] = useState<FilterKey>()
   const names = CHOICE_FILTERS.filter(name => withGoal || name !== 'goal')
   const shown = names.find(name => name === open)
   return (
     <Stack gap="xs">
       <ChipStrip>
-        {names.map(name => (
-          <FilterChip key={name} name={name} value={filtering.filters[name]} open={name === open} onOpen={setOpen} />
-        ))}
-        {SWITCH_FILTERS.map(name => <FilterSwitch key={name} name={name} filtering={filtering} />)}
+        {names.map(name => <FilterChip key={name} name={name} open={name === open} onOpen={setOpen} />)}
+        {SWITCH_FILTERS.map(name => <FilterSwitch key={name} name={name} />)}
       </ChipStrip>
       {shown && (
         <Card style={{ paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md, gap: 0 }}>
-          <FilterOptions name={shown} filtering={filtering} />
+          <FilterOptions name={shown} />
         </Card>
       )}
     </Stack>

@@ -6,8 +6,8 @@ import { GearSheet } from '@/components/plan/gear-sheet'
 import { Button } from '@/components/ui/button'
 import { Chip } from '@/components/ui/chip'
 import { Row } from '@/components/ui/layout'
+import { useFinder } from '@/hooks/use-finder'
 
-import type { Filtering } from '@/hooks/use-finder'
 import type { FilterKey, PlanFilters } from '@workout-plan/core/finder/filters'
 import type { ReactElement } from 'react'
 
@@ -15,11 +15,6 @@ export const CHOICE_FILTERS = ['goal', 'level', 'days', 'method', 'maxMinutes', 
 export const SWITCH_FILTERS = ['lowImpact', 'freeOnly'] as const
 
 const styles = StyleSheet.create({ chips: { rowGap: 0 } })
-
-interface FilterProps<Key = FilterKey> {
-  name: Key
-  filtering: Filtering
-}
 
 interface OptionProps {
   name: FilterKey
@@ -37,8 +32,8 @@ function Option({ name, value, count, selected, onChange }: OptionProps): ReactE
 }
 
 /** The options of one filter, each with the number of plans that it leaves. */
-export function FilterOptions({ name, filtering }: FilterProps): ReactElement {
-  const { filters, seeker, count, change } = filtering
+export function FilterOptions({ name }: { name: FilterKey }): ReactElement {
+  const { filters, seeker, count, change } = useFinder()
   const [editsGear, setEditsGear] = useState(false)
   const { any, options } = count(name)
   const gearUnknown = seeker.gear === undefined
@@ -74,8 +69,8 @@ export function FilterOptions({ name, filtering }: FilterProps): ReactElement {
   )
 }
 
-export function FilterSwitch({ name, filtering }: FilterProps<typeof SWITCH_FILTERS[number]>): ReactElement {
-  const { filters, count, change } = filtering
+export function FilterSwitch({ name }: { name: typeof SWITCH_FILTERS[number] }): ReactElement {
+  const { filters, count, change } = useFinder()
   const on = filters[name] === true
   return (
     <Chip

@@ -7,11 +7,12 @@ import { Icon } from '@/components/ui/icon'
 import { Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { SPACE } from '@/config/tokens'
+import { useFinder } from '@/hooks/use-finder'
 import { useTheme } from '@/hooks/use-theme'
 
 import { GOAL_ICONS } from './goal-icons'
 
-import type { OptionCounts } from '@workout-plan/core/finder/filters'
+import type { Finder } from '@/hooks/use-finder'
 import type { Goal } from '@workout-plan/core/model/vocabulary'
 import type { ReactElement } from 'react'
 
@@ -26,10 +27,10 @@ interface GoalTileProps {
   goal: Goal
   count: number
   selected: boolean
-  onChoose: (goal: Goal) => void
+  onChange: Finder['change']
 }
 
-function GoalTile({ goal, count, selected, onChoose }: GoalTileProps): ReactElement {
+function GoalTile({ goal, count, selected, onChange }: GoalTileProps): ReactElement {
   const { colors, largeText } = useTheme()
   const hasRoom = useWindowDimensions().width >= WIDTH_FOR_ICONS
   const paint = selected
@@ -40,7 +41,7 @@ function GoalTile({ goal, count, selected, onChoose }: GoalTileProps): ReactElem
       role="radio"
       aria-checked={selected}
       label={`${GOAL_LABELS[goal]}, ${countOf(count, 'plan')}. ${GOAL_GUIDES[goal]}`}
-      onPress={() => onChoose(goal)}
+      onPress={() => onChange({ goal })}
       style={[styles.tile, paint, { flexBasis: largeText ? '100%' : '45%' }]}
     >
       <Row gap="xs">
@@ -53,17 +54,13 @@ function GoalTile({ goal, count, selected, onChoose }: GoalTileProps): ReactElem
   )
 }
 
-interface GoalTilesProps {
-  counts: OptionCounts<'goal'>
-  chosen: Goal | undefined
-  onChoose: (goal: Goal) => void
-}
-
-export function GoalTiles({ counts, chosen, onChoose }: GoalTilesProps): ReactElement {
+export function GoalTiles(): ReactElement {
+  const { count, filters, change } = useFinder()
+  const chosen = filters.goal
   return (
     <Row role="radiogroup" aria-label="Goal" wrap align="stretch">
-      {counts.options.map(({ value, count }) => (
-        <GoalTile key={value} goal={value} count={count} selected={value === chosen} onChoose={onChoose} />
+      {count('goal').options.map(({ value, count: left }) => (
+        <GoalTile key={value} goal={value} count={left} selected={value === chosen} onChange={change} />
       ))}
     </Row>
   )

@@ -14,7 +14,9 @@ export interface ResultRow {
   caveats?: string[]
 }
 
-export function resultRows({ findings, filters, seeker, hitCount }: Finder): ResultRow[] {
+type Outcome = Pick<Finder, 'findings' | 'filters' | 'seeker' | 'hitCount'>
+
+export function resultRows({ findings, filters, seeker, hitCount }: Outcome): ResultRow[] {
   const { matches, nearest, freeOffer } = findings
   const lead = (plan: PlanSummary, heading: string, caveats: string[]): ResultRow =>
     ({ plan, heading, leads: true, reasons: reasonsFor(plan, filters, seeker), caveats })

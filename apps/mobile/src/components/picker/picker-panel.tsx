@@ -1,6 +1,7 @@
 import { countOf } from '@workout-plan/core/model/labels'
 import { useState } from 'react'
 import useLatestCallback from 'use-latest-callback'
+import { useStore } from 'zustand'
 
 import { Button, IconButton } from '@/components/ui/button'
 import { deferred } from '@/components/ui/deferred'
@@ -12,9 +13,10 @@ import { Text } from '@/components/ui/text'
 import { useOwnExercises } from '@/hooks/queries/use-own-exercises'
 
 import { PickerResults } from './picker-results'
+import { createSearchText } from './search-text'
 import { useChoice } from './use-choice'
-import { useSearchText } from './use-search-text'
 
+import type { SearchText } from './search-text'
 import type { ChoiceRules } from './use-choice'
 import type { Exercise, OwnExercise } from '@workout-plan/core/exercise/schema'
 import type { ReactElement } from 'react'
@@ -28,11 +30,17 @@ export interface PickerProps extends ChoiceRules {
   suggested?: readonly Exercise[]
 }
 
+function QueryField({ search }: { search: SearchText }): ReactElement {
+  const value = useStore(search, typed => typed.value)
+  const selection = useStore(search, typed => typed.selection)
+  return <SearchField label="Search exercises" value={value} selection={selection} {...search.field} />
+}
+
 export function PickerPanel(props: PickerProps): ReactElement {
   const { title, suggested, multiple } = props
   const own = useOwnExercises()
   const choice = useChoice(props)
-  const { field, readyForNext, stopTyping } = useSearchText()
+  const [search] = useState(createSearchText)
   const [previewed, setPreviewed] = useState<Exercise>()
   const [form, setForm] = useState<Partial<OwnExercise>>()
 
@@ -40,19 +48,19 @@ export function PickerPanel(props: PickerProps): ReactElement {
   const toggle = useLatestCallback((exercise: Exercise): void => {
     setPreviewed(undefined)
     choice.toggle(exercise)
-    readyForNext()
+    search.readyForNext()
   })
 
   const open = useLatestCallback((exercise: Exercise): void => {
     const mine = own?.find(candidate => candidate.id === exercise.id)
-    stopTyping()
+    search.stopTyping()
     setForm(mine)
     setPreviewed(mine ? undefined : exercise)
   })
 
   function create(): void {
-    stopTyping()
-    setForm({ name: field.value.trim() })
+    search.stopTyping()
+    setForm({ name: search.getState().value.trim() })
   }
 
   const bar = (
@@ -64,7 +72,7 @@ export function PickerPanel(props: PickerProps): ReactElement {
         </Stack>
         <IconButton label="Create an exercise" icon="add" variant="secondary" onPress={create} />
       </Row>
-      <SearchField label="Search exercises" {...field} />
+      <QueryField search={search} />
     </Stack>
   )
   const addButton = <Button label={`Add ${countOf(choice.ids.length, 'exercise')}`} onPress={choice.confirm} />
@@ -72,13 +80,12 @@ export function PickerPanel(props: PickerProps): ReactElement {
     <Overlay label={title} onClose={choice.leave}>
       <Screen scroll={false} bar={bar} footer={choice.ids.length > 0 && addButton}>
         <PickerResults
-          text={field.value}
+          search={search}
           suggested={suggested}
           chosenIds={multiple ? choice.ids : undefined}
           onToggle={toggle}
           onOpen={open}
           onCreate={create}
-          onScroll={stopTyping}
         />
       </Screen>
       {previewed && (

@@ -1,21 +1,22 @@
-import { FlashList } from '@shopify/flash-list'
 import { createExerciseSearch } from '@workout-plan/core/exercise/search'
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 
 import { EmptyState } from '@/components/ui/empty-state'
+import { ResultList } from '@/components/ui/result-list'
 import { Skeleton } from '@/components/ui/skeleton'
 import { Text } from '@/components/ui/text'
 import { SPACE } from '@/config/tokens'
 import { useLibrary } from '@/hooks/queries/use-library'
 import { useRecentExerciseIds } from '@/hooks/queries/use-recent-exercises'
 import { useTrainingSettings } from '@/hooks/queries/use-training-settings'
-import { useTopFirst } from '@/hooks/use-top-first'
 
 import { PickerFilters } from './picker-filters'
 import { PickerRow } from './picker-row'
 
 import type { Filters } from './picker-filters'
+import type { SearchText } from './search-text'
 import type { FlashListRef } from '@shopify/flash-list'
 import type { ExerciseLibrary } from '@workout-plan/core/exercise/library'
 import type { Exercise } from '@workout-plan/core/exercise/schema'
@@ -25,11 +26,16 @@ import type { ReactElement } from 'react'
 /** A heading or an exercise. */
 type Line = string | Exercise
 
+interface Listing {
+  /** Stands in the list's header, so that the first rows are reused when the typing starts. */
+  heading?: string
+  lines: Line[]
+}
+
 const MOST_SUGGESTED = 6
 /** Every row that is drawn changes with a keystroke, seen or not. */
 const ROWS_AHEAD_PX = 80
 const ROWS_ABOVE_KEYBOARD = 6
-const NO_ANCHORING = { disabled: true }
 
 const styles = StyleSheet.create({
   list: { paddingBottom: SPACE.giant },
@@ -47,31 +53,36 @@ function searchOf(library: ExerciseLibrary): ExerciseSearch {
 }
 
 /** A short list goes on top, and its exercises are not listed twice. */
-function withShortList(found: Exercise[], heading: string, ids: readonly string[]): Line[] {
+function withShortList(found: Exercise[], heading: string, ids: readonly string[]): Listing {
   const first = ids.flatMap(id => found.find(exercise => exercise.id === id) ?? [])
   const others = found.filter(exercise => !first.includes(exercise))
-  return first.length === 0 ? found : [heading, ...first, ...(others.length > 0 ? ['More exercises', ...others] : [])]
+  const rest = others.length > 0 ? ['More exercises', ...others] : []
+  return first.length === 0 ? { lines: found } : { heading, lines: [...first, ...rest] }
 }
 
-function openingLines(found: Exercise[], suggested: readonly Exercise[] = [], recent: readonly string[] = []): Line[] {
+function opening(found: Exercise[], suggested: readonly Exercise[] = [], recent: readonly string[] = []): Listing {
   return suggested.length > 0
     ? withShortList(found, 'Suggested', suggested.slice(0, MOST_SUGGESTED).map(exercise => exercise.id))
     : withShortList(found, 'Recent', recent)
 }
 
+function Heading({ text }: { text: string }): ReactElement {
+  return <Text role="heading" aria-level={2} variant="small" weight="bold" style={styles.heading}>{text}</Text>
+}
+
 interface PickerResultsProps {
-  text: string
+  search: SearchText
   suggested: readonly Exercise[] | undefined
   /** Missing where the first tap answers. */
   chosenIds: readonly string[] | undefined
   onToggle: (exercise: Exercise) => void
   onOpen: (exercise: Exercise) => void
   onCreate: () => void
-  onScroll: () => void
 }
 
 export function PickerResults(props: PickerResultsProps): ReactElement {
-  const { text, suggested, chosenIds, onToggle, onOpen, onCreate, onScroll } = props
+  const { search, suggested, chosenIds, onToggle, onOpen, onCreate } = props
+  const text = useStore(search, typed => typed.value)
   const library = useLibrary()
   const recentIds = useRecentExerciseIds()
   const myGear = useTrainingSettings()?.gear
@@ -81,7 +92,7 @@ export function PickerResults(props: PickerResultsProps): ReactElement {
 
   const found = library ? searchOf(library)({ text, ...filters }) : []
   const isSearching = text.trim() !== ''
-  const lines = useTopFirst(isSearching ? found : openingLines(found, suggested, recentIds), ROWS_ABOVE_KEYBOARD)
+  const { heading, lines }: Listing = isSearching ? { lines: found } : opening(found, suggested, recentIds)
   if (!library || !recentIds)
     return <View style={styles.padded}><Skeleton heights={[36, 36, 56, 56, 56, 56]} /></View>
 
@@ -92,13 +103,27 @@ export function PickerResults(props: PickerResultsProps): ReactElement {
         hint: library.size > 0 ? 'Try another name, or add it yourself.' : 'The library loads once you are online.',
         action: { label: 'Create exercise', onPress: onCreate },
       }
+  const header = (
+    <>
+      {/* With the keyboard open, a small phone has room for results or for filters that are off, not both. */}
+      <View style={isSearching && !isFiltered && styles.hidden}>
+        <PickerFilters filters={filters} myGear={myGear} onChange={setFilters} />
+        {heading && <Heading text={heading} />}
+      </View>
+      {lines.length === 0 && (
+        <View style={styles.padded}><EmptyState icon="search" title="No exercises match" {...nothingFound} /></View>
+      )}
+    </>
+  )
   return (
-    <FlashList
+    <ResultList
       ref={listRef}
-      data={lines}
+      header={header}
+      rows={lines}
+      inSight={ROWS_ABOVE_KEYBOARD}
       getItemType={line => typeof line}
-      renderItem={({ item: line }) => typeof line === 'string'
-        ? <Text role="heading" aria-level={2} variant="small" weight="bold" style={styles.heading}>{line}</Text>
+      renderRow={line => typeof line === 'string'
+        ? <Heading text={line} />
         : (
             <PickerRow
               exercise={line}
@@ -107,20 +132,10 @@ export function PickerResults(props: PickerResultsProps): ReactElement {
               onOpen={onOpen}
             />
           )}
-      ListHeaderComponent={(
-        // With the keyboard open, a small phone has room for results or for filters that are off, not both.
-        <View style={isSearching && !isFiltered && styles.hidden}>
-          <PickerFilters filters={filters} myGear={myGear} onChange={setFilters} />
-        </View>
-      )}
-      ListEmptyComponent={(
-        <View style={styles.padded}><EmptyState icon="search" title="No exercises match" {...nothingFound} /></View>
-      )}
       drawDistance={ROWS_AHEAD_PX}
       contentContainerStyle={styles.list}
-      maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="always"
-      onScrollBeginDrag={onScroll}
+      onScrollBeginDrag={search.stopTyping}
     />
   )
 }

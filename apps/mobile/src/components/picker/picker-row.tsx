@@ -16,20 +16,17 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACE.md,
     marginHorizontal: SPACE.sm,
     marginBottom: 2,
+    padding: SPACE.sm,
+    paddingRight: TOUCH_SIZE,
     borderRadius: RADIUS.xl,
   },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.sm, paddingRight: 0 },
-  unseen: { opacity: 0 },
+  about: { position: 'absolute', top: '50%', right: SPACE.sm, marginTop: -TOUCH_SIZE / 2 },
   words: { flex: 1 },
-  place: {
-    width: TOUCH_SIZE,
-    height: TOUCH_SIZE,
-    borderRadius: RADIUS.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  slot: { width: TOUCH_SIZE, height: TOUCH_SIZE },
+  place: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
 })
 
 interface PickerRowProps {
@@ -40,39 +37,59 @@ interface PickerRowProps {
   onOpen: (exercise: Exercise) => void
 }
 
+function Place({ place }: { place: number }): ReactElement {
+  const { colors } = useTheme()
+  return (
+    <View style={[styles.slot, styles.place, { backgroundColor: colors.accentFill }]}>
+      <Text weight="bold" color="onFill" maxScale={1.3}>{place}</Text>
+    </View>
+  )
+}
+
+/** A row is reused at each keystroke. Its words show first, and the picture and button follow. */
+function useSettled(exercise: Exercise): Exercise | null {
+  return useDeferredValue<Exercise | null>(exercise, null)
+}
+
+function Picture({ exercise }: { exercise: Exercise }): ReactElement {
+  const settled = useSettled(exercise)
+  return settled ? <ExerciseThumb exercise={settled} /> : <View style={styles.slot} />
+}
+
+function About({ exercise, onOpen }: Pick<PickerRowProps, 'exercise' | 'onOpen'>): ReactElement | null {
+  const settled = useSettled(exercise)
+  return settled && (
+    <IconButton
+      label={`About ${settled.name}`}
+      icon="information-circle-outline"
+      color="secondary"
+      onPress={() => onOpen(settled)}
+      style={styles.about}
+    />
+  )
+}
+
 export function PickerRow({ exercise, place, onToggle, onOpen }: PickerRowProps): ReactElement {
   const { colors } = useTheme()
-  // A row is reused at each keystroke. Its words show first, and the picture and button follow.
-  const settled = useDeferredValue(exercise)
   const facts = `${MUSCLE_LABELS[exercise.muscleGroup]} · ${EQUIPMENT_LABELS[exercise.equipment]}`
   return (
-    <View style={[styles.row, !!place && { backgroundColor: colors.accentTint }]}>
+    <View>
       <Tappable
+        testID="exercise-result"
         role={place === undefined ? 'button' : 'checkbox'}
         aria-checked={place === undefined ? undefined : place > 0}
         label={exercise.name}
         accessibilityHint={facts}
         onPress={() => onToggle(exercise)}
-        style={styles.main}
+        style={[styles.row, !!place && { backgroundColor: colors.accentTint }]}
       >
-        {place
-          ? (
-              <View style={[styles.place, { backgroundColor: colors.accentFill }]}>
-                <Text weight="bold" color="onFill" maxScale={1.3}>{place}</Text>
-              </View>
-            )
-          : <View style={settled !== exercise && styles.unseen}><ExerciseThumb exercise={settled} /></View>}
+        {place ? <Place place={place} /> : <Picture exercise={exercise} />}
         <View style={styles.words}>
           <Text weight="medium">{exercise.name}</Text>
           <Text variant="small" color="secondary">{facts}</Text>
         </View>
       </Tappable>
-      <IconButton
-        label={`About ${settled.name}`}
-        icon="information-circle-outline"
-        color="secondary"
-        onPress={() => onOpen(settled)}
-      />
+      <About exercise={exercise} onOpen={onOpen} />
     </View>
   )
 }

@@ -4,26 +4,32 @@ import { Text } from '@/components/ui/text'
 
 import type { ReactElement } from 'react'
 
+const MARKS = {
+  reason: { name: 'checkmark-circle', color: 'success' },
+  caveat: { name: 'alert-circle-outline', color: 'warning' },
+} as const
+
+function Point({ kind, text }: { kind: keyof typeof MARKS, text: string }): ReactElement {
+  return (
+    <Row align="flex-start">
+      <Icon size={18} {...MARKS[kind]} />
+      <Text variant="small">{text}</Text>
+    </Row>
+  )
+}
+
 interface VerdictProps {
   reasons: readonly string[]
   caveats: readonly string[]
 }
 
-/** What speaks for a plan, and what against. */
+/** What speaks for a plan, and what against. Lines are keyed by place, so that the next plan reuses them. */
 export function Verdict({ reasons, caveats }: VerdictProps): ReactElement {
+  const points = [...reasons, ...caveats].map((text, place) => ({ text, place }))
   return (
     <Stack gap="sm">
-      {reasons.map(reason => (
-        <Row key={reason} align="flex-start">
-          <Icon name="checkmark-circle" size={18} color="success" />
-          <Text variant="small">{reason}</Text>
-        </Row>
-      ))}
-      {caveats.map(caveat => (
-        <Row key={caveat} align="flex-start">
-          <Icon name="alert-circle-outline" size={18} color="warning" />
-          <Text variant="small">{caveat}</Text>
-        </Row>
+      {points.map(({ text, place }) => (
+        <Point key={place} kind={place < reasons.length ? 'reason' : 'caveat'} text={text} />
       ))}
     </Stack>
   )

@@ -118,6 +118,8 @@ interface SearchFieldProps extends InputProps {
 
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { colors } = useTheme()
+  const { value, onChangeText } = props
+  const clear = <IconButton label="Clear search" icon="close-circle" color="muted" onPress={() => onChangeText('')} />
   return (
     <Row style={{ backgroundColor: colors.input, borderRadius: RADIUS.pill, paddingLeft: SPACE.lg }}>
       <Icon name="search" size={18} color="muted" />
@@ -131,9 +133,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         style={styles.search}
         {...props}
       />
-      {props.value !== '' && (
-        <IconButton label="Clear search" icon="close-circle" color="muted" onPress={() => props.onChangeText('')} />
-      )}
+      {value !== '' && clear}
     </Row>
   )
 }

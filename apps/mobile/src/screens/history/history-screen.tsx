@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { LogRow } from '@/components/history/log-row'
 import { EmptyState } from '@/components/ui/empty-state'
+import { List } from '@/components/ui/list'
 import { Screen, ScreenTitle } from '@/components/ui/screen'
 import { Skeleton } from '@/components/ui/skeleton'
 import { SPACE } from '@/config/tokens'
@@ -22,7 +22,7 @@ export function HistoryScreen(): ReactElement {
   const logs = useLatestLogs(limit)
   return (
     <Screen back scroll={false}>
-      <FlashList
+      <List
         data={logs}
         keyExtractor={log => log.id}
         renderItem={({ item }) => <View style={styles.spaced}><LogRow log={item} /></View>}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 
 import { ArticlePicture } from '@/components/news/article-picture'
 import { TappableCard } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Stack } from '@/components/ui/layout'
+import { List } from '@/components/ui/list'
 import { Screen, ScreenTitle } from '@/components/ui/screen'
 import { Skeleton } from '@/components/ui/skeleton'
 import { Text } from '@/components/ui/text'
@@ -47,7 +47,7 @@ export function NewsScreen(): ReactElement {
   )
   return (
     <Screen scroll={false} stale={failed}>
-      <FlashList
+      <List
         data={articles}
         keyExtractor={article => article.id}
         renderItem={({ item }) => <ArticleCard article={item} />}
@@ -55,7 +55,6 @@ export function NewsScreen(): ReactElement {
         ListHeaderComponentStyle={{ marginBottom: SPACE.md }}
         ListEmptyComponent={articles || failed ? empty : <Skeleton heights={[270, 270]} />}
         contentContainerStyle={{ padding: SPACE.lg }}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshing={pulled}
         onRefresh={() => {
           setPulled(true)
