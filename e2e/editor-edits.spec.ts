@@ -120,7 +120,7 @@ test.describe('editing a plan', { tag: '@editor' }, () => {
     await expect(page.getByRole('img', { name: /^Chest: 5 sets/ })).toBeVisible()
     await expect(page.getByRole('img', { name: /^4:00 of work and/ })).toBeVisible()
     await button(page, /^Show \d+ more/).click()
-    await expect(page.getByText('You push for 8 sets and pull for 0.')).toBeVisible()
+    await expect(page.getByText('The week has 8 sets of pushing and no pulling exercise.')).toBeVisible()
     await savePlan(page)
   })
 
@@ -161,6 +161,28 @@ test.describe('editing a plan', { tag: '@editor' }, () => {
     await field(page, 'Calf raise', 'Rest (s)').fill('600')
     await expect(page.getByRole('alert')).toHaveCount(0)
     await savePlan(page)
+  })
+
+  test('Save finds an error far below, in a long session that has been open for a while', async ({ page, user }) => {
+    await editPlan(page, user, { A: [...TWELVE.slice(0, -1), ...TWELVE] })
+    await field(page, 'Calf raise', 'Sets').fill('21')
+    await page.getByLabel('Plan name').fill('Long')
+    await expect(field(page, 'Calf raise', 'Sets')).not.toBeInViewport()
+    await button(page, 'Save').click()
+    await expect(page.getByText('Sets must be 1–20')).toBeInViewport({ ratio: 1 })
+  })
+
+  test('a long list of changes scrolls, and its buttons stay in view', async ({ page, user }) => {
+    await editPlan(page, user, { A: TWELVE, B: TWELVE })
+    await fromMenu(page, /^Method:/, 'Tabata')
+    const sheet = page.getByRole('dialog')
+    const convert = sheet.getByRole('button', { name: /^Convert/ })
+    const last = sheet.getByText('Calf raise').last()
+    await expect(convert).toBeInViewport({ ratio: 1 })
+    await expect(last).not.toBeInViewport()
+    await last.evaluate(row => row.scrollIntoView())
+    await expect(last).toBeInViewport({ ratio: 1 })
+    expect((await last.boundingBox())!.y).toBeLessThan((await convert.boundingBox())!.y - 40)
   })
 
   test('a name of spaces is refused; emoji and markup are saved as typed', async ({ page, user: _user }) => {

@@ -103,7 +103,8 @@ function balance({ days, method }: Week): Finding[] {
   const pull = setsOfPatterns(lifts, PULLING)
   const relaxed = method === 'hatfield' || lifts.every(({ exercise }) => exercise.needs.length === 0)
   const lopsided = pull < push * (relaxed ? PULL_TO_PUSH.relaxed : PULL_TO_PUSH.usual)
-  const counts = `You push for ${countOf(push, 'set')} and pull for ${pull}.`
+  const pulling = pull > 0 ? `only ${pull} of pulling` : 'no pulling exercise'
+  const counts = `The week has ${countOf(push, 'set')} of pushing and ${pulling}.`
   return [
     ...flag(lopsided, 'too-little-pulling', `${counts} Add a row or a pulldown to even it out.`),
     ...flag(!patterns.has('squat') && !patterns.has('lunge'), 'no-squat', 'Add a squat or a lunge for your legs.'),

@@ -2,7 +2,6 @@ import { convertDraft } from '@workout-plan/core/editor/convert'
 import { METHOD_LABELS } from '@workout-plan/core/model/labels'
 
 import { Button } from '@/components/ui/button'
-import { Row } from '@/components/ui/layout'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import { useEditor, useWorkbench } from '@/hooks/use-editor'
@@ -23,15 +22,17 @@ export function ConvertSheet({ method, onClose }: { method: Method, onClose: () 
     onClose()
   }
 
+  const actions = (
+    <>
+      <Button grow variant="secondary" label="Keep them" onPress={() => take({ ...draft, method })} />
+      <Button grow label="Convert" onPress={() => take(proposal)} />
+    </>
+  )
   return (
-    <Sheet title={`Convert to ${METHOD_LABELS[method]}?`} onClose={onClose}>
+    <Sheet title={`Convert to ${METHOD_LABELS[method]}?`} onClose={onClose} actions={actions}>
       <Text variant="small" color="secondary" center>
         Your exercises can take the numbers below, or keep their own. Warm-ups and notes stay either way.
       </Text>
-      <Row gap="md" align="stretch" wrap>
-        <Button grow variant="secondary" label="Keep them" onPress={() => take({ ...draft, method })} />
-        <Button grow label="Convert" onPress={() => take(proposal)} />
-      </Row>
       <ChangeList draft={draft} proposal={proposal} />
     </Sheet>
   )
