@@ -53,7 +53,7 @@ test.describe('changing a workout', { tag: '@player' }, () => {
     await expect(page.getByText('Today only: the plan has 2 sets')).toBeVisible()
     await button(page, 'Add exercise').click()
     await page.getByRole('searchbox').fill('hammer')
-    await page.getByRole('checkbox', { name: /^Hammer curl/ }).click()
+    await page.getByRole('checkbox', { name: /^Hammer curl/ }).first().click()
     await button(page, 'Add 1 exercise').click()
     await logSet(page, 'Hammer curl set 1')
     await finishWorkout(page, 'partial')

@@ -29,7 +29,8 @@ export async function fromMenu(page: Page, opener: string | RegExp, ...rows: str
 export async function pick(page: Page, ...names: string[]) {
   for (const name of names) {
     await page.getByRole('searchbox').fill(name)
-    await page.getByRole('checkbox', { name, exact: true }).click()
+    // For a frame, the best match can also be among the former rows below.
+    await page.getByRole('checkbox', { name, exact: true }).first().click()
   }
   await button(page, /^Add \d+ exercises?$/).click()
 }

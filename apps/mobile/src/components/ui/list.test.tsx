@@ -36,6 +36,8 @@ it('changes the results in sight at once, and the others after that frame', () =
   expect(shown()).toBe('c d x y')
   act(() => jest.advanceTimersByTime(50))
   expect(shown()).toBe('c d z')
+  screen.rerender(list('e'))
+  expect(shown()).toBe('e')
 })
 
 it('takes a layout while the render of a shorter list is paused', async () => {

@@ -7,6 +7,7 @@ import { List } from './list'
 import type { ListProps } from './list'
 import type { ReactElement, ReactNode } from 'react'
 
+const NO_ROWS: never[] = []
 const TopContext = createContext<ReactNode>(null)
 
 function Top(): ReactNode {
@@ -26,7 +27,9 @@ interface ResultListProps<Row> extends Omit<ListProps<Row>, 'data' | 'renderItem
  * without the list's measuring; the others follow a frame later.
  */
 export function ResultList<Row>({ rows, inSight, header, renderRow, ...list }: ResultListProps<Row>): ReactElement {
-  const lower = useAfterPaint(rows).slice(inSight)
+  const painted = useAfterPaint(rows)
+  // Beneath a short list, the former rows would be in sight.
+  const lower = (rows.length > inSight ? painted : NO_ROWS).slice(inSight)
   const upper = rows.slice(0, inSight).map((row, place) => ({ row, place }))
   const top = (
     <>

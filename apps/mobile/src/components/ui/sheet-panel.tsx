@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   grip: { width: 36, height: 4, borderRadius: RADIUS.pill },
   content: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
   actions: { marginTop: SPACE.xs },
-  footer: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg },
+  footer: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg, borderTopWidth: StyleSheet.hairlineWidth },
   title: { flex: 1, marginLeft: TOUCH_SIZE },
 })
 
@@ -68,13 +68,13 @@ function useActions(actions: ReactNode): { inline?: ReactNode, footer?: ReactNod
     return { inline: row, paddingBottom }
   const footer = (
     <View
-      style={[styles.footer, { paddingBottom, backgroundColor: colors.card }]}
+      style={[styles.footer, { paddingBottom, backgroundColor: colors.card, borderColor: colors.border }]}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
       {row}
     </View>
   )
-  return { footer, paddingBottom: footerHeight + SPACE.xs }
+  return { footer, paddingBottom: footerHeight + SPACE.md }
 }
 
 export function SheetPanel({ title, onClose, actions, children }: SheetProps): ReactElement {

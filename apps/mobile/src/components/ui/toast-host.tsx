@@ -14,13 +14,16 @@ import { Text } from './text'
 import type { ReactElement } from 'react'
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message'
 
+/** Clear of a screen's title and bar. */
+const TOP_OFFSET = 68
+
 const styles = StyleSheet.create({
   toast: {
     maxWidth: '90%',
     paddingVertical: SPACE.md,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.xl,
-    // It lies over the buttons of a screen's bar, and must not swallow a tap on them.
+    // It must not swallow a tap on what lies beneath it.
     pointerEvents: 'none',
   },
 })
@@ -46,5 +49,5 @@ const CONFIG: ToastConfig = { info: render, error: render }
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets()
   useEffect(() => showLatestMessage, [])
-  return <Toast config={CONFIG} type="info" topOffset={insets.top + SPACE.sm} />
+  return <Toast config={CONFIG} type="info" topOffset={insets.top + TOP_OFFSET} />
 }
