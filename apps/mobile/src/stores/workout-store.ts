@@ -1,6 +1,7 @@
 import { reduceWorkout } from '@workout-plan/core/workout/reducer'
 import { create } from 'zustand'
 
+import { afterPaint } from '@/lib/after-paint'
 import { reportError } from '@/lib/crash-reports'
 import { accountStorage, readJson } from '@/lib/key-value'
 import { showError } from '@/lib/toast'
@@ -91,7 +92,7 @@ export function dispatchWorkout(action: WorkoutAction): boolean {
     return stored
   useWorkoutStore.setState({ workout })
   if (action.type === 'tick')
-    requestAnimationFrame(() => setTimeout(show))
+    afterPaint(show)
   else
     show()
   return stored
