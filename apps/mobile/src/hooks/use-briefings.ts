@@ -3,8 +3,8 @@ import { briefingOf } from '@workout-plan/core/workout/begin'
 
 import { db } from '@/db/database'
 import { readHistories } from '@/db/exercise-history'
-import { readLibrary } from '@/db/library'
 
+import { fetchLibrary } from './queries/use-library'
 import { useTrainingSettings } from './queries/use-training-settings'
 import { useUserPlans } from './queries/use-user-plans'
 
@@ -26,7 +26,7 @@ export function useBriefings(): (exerciseIds: readonly string[]) => Promise<Brie
   return async (exerciseIds) => {
     const [histories, library] = await Promise.all([
       client.fetchQuery(historiesOf(exerciseIds)),
-      client.fetchQuery({ queryKey: ['library'], queryFn: () => readLibrary(db) }),
+      fetchLibrary(client),
     ])
     return exerciseIds.map(id => briefingOf(id, library, histories.get(id)))
   }

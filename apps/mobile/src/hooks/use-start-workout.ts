@@ -5,7 +5,6 @@ import { beginWorkout } from '@workout-plan/core/workout/begin'
 import { stepsToday } from '@workout-plan/core/workout/progress'
 
 import { db } from '@/db/database'
-import { readLibrary } from '@/db/library'
 import { readTrainingSettings } from '@/db/training-settings'
 import { readUserPlans } from '@/db/user-plans'
 import { localDate } from '@/lib/dates'
@@ -15,6 +14,7 @@ import { choose } from '@/stores/dialog-store'
 import { dispatchWorkout, openWorkout, runningWorkout } from '@/stores/workout-store'
 
 import { catalogueArrives } from './queries/use-catalogue-refresh'
+import { fetchLibrary } from './queries/use-library'
 import { useAccess } from './use-access'
 import { useBriefings } from './use-briefings'
 import { useEndWorkout } from './use-end-workout'
@@ -48,7 +48,7 @@ async function wantsToSwitch(running: Workout, { session, plan }: WorkoutStart):
 
 /** A restored plan can be on a new device before its exercises are, and would be logged without their names. */
 async function knowsExercises(client: QueryClient, { session, plan }: WorkoutStart): Promise<boolean> {
-  const library = await client.fetchQuery({ queryKey: ['library'], queryFn: () => readLibrary(db) })
+  const library = await fetchLibrary(client)
   const isReady = !plan || session.items.every(item => library.has(item.exerciseId)) || await catalogueArrives(client)
   if (!isReady)
     showError('The exercises have not been downloaded yet. Go online once, then start.')
